@@ -1,0 +1,16 @@
+export const LANGUAGES = ["ja", "en"];
+
+/** The first launch replaces `language` with the device's. */
+export const DEFAULT_SETTINGS = {
+    soundOn: true,
+    currency: "¥",
+    defaultLowThreshold: 3,
+    language: "en",
+    hapticsOn: true,
+    keepScreenOn: true,
+    cashlessOn: false,
+    startAtExact: false,
+    quickAmounts: [1000, 5000, 10000],
+};
+
+export const EXPENSE_CATEGORIES = ["tableFee", "printing", "travel", "shipping", "other"];
