@@ -1,0 +1,92 @@
+import noop from "lodash/noop";
+import { DomainError } from "../Domain/DomainError";
+import { migrateDatabase } from "./migrations";
+
+// Android reports every SQLite error with code 0, so only the message identifies the cause.
+const CORRUPTION_PATTERN = /disk image is malformed|malformed database schema|not a database/i;
+const DISK_FULL_PATTERN = /disk is full/i;
+
+const classifyError = error => {
+    if (CORRUPTION_PATTERN.test(error.message)) {
+        return new DomainError("DATABASE_CORRUPT", error.message);
+    }
+    if (DISK_FULL_PATTERN.test(error.message)) {
+        return new DomainError("DISK_FULL", error.message);
+    }
+    return error;
+};
+
+// ROLLBACK fails when SQLite has already rolled back, and that must not hide the original error.
+const rollBack = connection => connection.executeSql("ROLLBACK", []).catch(noop);
+
+const createDatabase = (connection, onCorruption) => {
+    let queueTail = Promise.resolve();
+
+    const executor = {
+        executeSql: async (sql, parameters = []) => {
+            try {
+                return await connection.executeSql(sql, parameters);
+            } catch (sqliteError) {
+                const error = classifyError(sqliteError);
+                if (error.code === "DATABASE_CORRUPT") {
+                    onCorruption(error);
+                }
+                throw error;
+            }
+        },
+    };
+
+    const runExclusive = callback => {
+        const result = queueTail.then(() => callback(executor));
+        queueTail = result.then(noop, noop);
+        return result;
+    };
+
+    const runTransaction = callback =>
+        runExclusive(async transaction => {
+            try {
+                await transaction.executeSql("BEGIN");
+                const result = await callback(transaction);
+                await transaction.executeSql("COMMIT");
+                return result;
+            } catch (error) {
+                await rollBack(connection);
+                throw error;
+            }
+        });
+
+    return {
+        executeSql: (sql, parameters) => runExclusive(() => executor.executeSql(sql, parameters)),
+        runExclusive,
+        runTransaction,
+        close: () => runExclusive(() => connection.close()),
+    };
+};
+
+/**
+ * Opens and migrates the database, and returns the app's storage interface. One queue serialises:
+ *
+ * - `executeSql(sql, parameters)`: one statement, resolving to its rows.
+ * - `runExclusive(callback)`: several reads, and at most one write, with nothing between them.
+ * - `runTransaction(callback)`: several writes, all or nothing.
+ *
+ * A callback receives an executor with its own `executeSql`. It must use that one: a call back
+ * into the queue would deadlock. `onCorruption` is called when any statement reports corruption.
+ */
+export const openDatabase = async (sqlite, { onCorruption = noop } = {}) => {
+    const connection = await sqlite.openConnection().catch(error => {
+        throw classifyError(error);
+    });
+    const database = createDatabase(connection, onCorruption);
+    try {
+        // On Android the connection, and its open transaction, outlives a JavaScript reload.
+        await rollBack(connection);
+        await database.executeSql("PRAGMA foreign_keys = ON");
+        await database.executeSql("PRAGMA synchronous = FULL");
+        await migrateDatabase(database);
+        return database;
+    } catch (error) {
+        await database.close().catch(noop);
+        throw error;
+    }
+};

@@ -1,0 +1,88 @@
+import { indexBy } from "./collections";
+
+const NO_MOVEMENTS = { broughtCount: 0, addedCount: 0, adjustedCount: 0 };
+
+const buildStockLevel = ({ product, movementTotal, saleTotal, consignment }) => {
+    const { broughtCount, addedCount, adjustedCount } = movementTotal ?? NO_MOVEMENTS;
+    const inSetCount = saleTotal?.inSetCount ?? 0;
+    const soldCount = (saleTotal?.unitCount ?? 0) + inSetCount;
+    return {
+        product,
+        consignorName: consignment?.consignorName ?? null,
+        hasMovements: movementTotal !== undefined,
+        hasCount: movementTotal !== undefined || soldCount > 0,
+        broughtCount,
+        addedCount,
+        adjustedCount,
+        soldCount,
+        inSetCount,
+        remainingCount: broughtCount + addedCount + adjustedCount - soldCount,
+    };
+};
+
+/** A set has no stock of its own: its scarcest component limits it. */
+const deriveSetLevel = (setLevel, levelsByProductId) => {
+    const components = setLevel.product.components.map(({ productId, quantity }) => ({
+        ...levelsByProductId.get(productId),
+        quantity,
+    }));
+    if (components.length === 0) {
+        return { ...setLevel, hasCount: false, remainingCount: 0 };
+    }
+    return {
+        ...setLevel,
+        hasMovements: components.every(component => component.hasMovements),
+        hasCount: components.every(component => component.hasCount),
+        remainingCount: Math.min(
+            ...components.map(({ remainingCount, quantity }) =>
+                Math.floor(remainingCount / quantity),
+            ),
+        ),
+    };
+};
+
+export const indexStockLevels = stockLevels => indexBy(stockLevels, level => level.product.id);
+
+/**
+ * Combines one event's totals into one stock level per product. `soldCount` includes the
+ * `inSetCount` copies sold inside sets. `hasCount` is false until a movement or a sale exists.
+ */
+export const buildStockLevels = ({ products, movementTotals, saleTotals, consignments }) => {
+    const getProductId = record => record.productId;
+    const movementTotalsByProductId = indexBy(movementTotals, getProductId);
+    const saleTotalsByProductId = indexBy(saleTotals, getProductId);
+    const consignmentsByProductId = indexBy(consignments, getProductId);
+    const stockLevels = products.map(product =>
+        buildStockLevel({
+            product,
+            movementTotal: movementTotalsByProductId.get(product.id),
+            saleTotal: saleTotalsByProductId.get(product.id),
+            consignment: consignmentsByProductId.get(product.id),
+        }),
+    );
+    const levelsByProductId = indexStockLevels(stockLevels);
+    return stockLevels.map(level =>
+        level.product.kind === "set" ? deriveSetLevel(level, levelsByProductId) : level,
+    );
+};
+
+/** Returns "notEntered", "negative", "soldOut", "low" or "inStock". */
+export const getStockStatus = ({ hasCount, remainingCount, product }) => {
+    if (!hasCount) {
+        return "notEntered";
+    }
+    if (remainingCount < 0) {
+        return "negative";
+    }
+    if (remainingCount === 0) {
+        return "soldOut";
+    }
+    return remainingCount < product.lowThreshold ? "low" : "inStock";
+};
+
+/** The predicate of the "Brought" filter. */
+export const isBrought = ({ hasMovements, soldCount }) => hasMovements || soldCount > 0;
+
+/** The "Brought" filter is offered only when part of the catalogue is stocked. */
+export const isPartlyStocked = stockLevels =>
+    stockLevels.some(level => level.hasMovements) && !stockLevels.every(isBrought);
