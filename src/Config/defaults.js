@@ -12,5 +12,3 @@ export const DEFAULT_SETTINGS = {
     startAtExact: false,
     quickAmounts: [1000, 5000, 10000],
 };
-
-export const EXPENSE_CATEGORIES = ["tableFee", "printing", "travel", "shipping", "other"];

@@ -1,11 +1,15 @@
 import { indexBy } from "./collections";
 
-const NO_MOVEMENTS = { broughtCount: 0, addedCount: 0, adjustedCount: 0 };
+export const NO_MOVEMENTS = { broughtCount: 0, addedCount: 0, adjustedCount: 0 };
+const NO_SALES = { unitCount: 0, freeCount: 0, revenue: 0, inSetCount: 0, inSetValue: 0 };
+
+/** The denominator of sell-through. Adjustments do not count. */
+export const getStockedCount = ({ broughtCount, addedCount }) => broughtCount + addedCount;
 
 const buildStockLevel = ({ product, movementTotal, saleTotal, consignment }) => {
     const { broughtCount, addedCount, adjustedCount } = movementTotal ?? NO_MOVEMENTS;
-    const inSetCount = saleTotal?.inSetCount ?? 0;
-    const soldCount = (saleTotal?.unitCount ?? 0) + inSetCount;
+    const { unitCount, freeCount, revenue, inSetCount, inSetValue } = saleTotal ?? NO_SALES;
+    const soldCount = unitCount + inSetCount;
     return {
         product,
         consignorName: consignment?.consignorName ?? null,
@@ -15,7 +19,11 @@ const buildStockLevel = ({ product, movementTotal, saleTotal, consignment }) => 
         addedCount,
         adjustedCount,
         soldCount,
+        paidCount: unitCount - freeCount,
+        freeCount,
         inSetCount,
+        revenue,
+        inSetValue,
         remainingCount: broughtCount + addedCount + adjustedCount - soldCount,
     };
 };

@@ -1,8 +1,13 @@
-import { number, object } from "yup";
+import { array, number, object, string } from "yup";
 import { MAX_LENGTH, RANGES } from "../Config/limits";
-import { createIntegerSchema, createOptionalTextSchema, createTextSchema } from "./validation";
+import {
+    createIntegerSchema,
+    createOptionalIntegerSchema,
+    createOptionalTextSchema,
+    createTextSchema,
+} from "./validation";
 
-export const broughtSchema = object({
+export const stockQuantitySchema = object({
     quantity: createIntegerSchema(RANGES.stockQuantity),
 });
 
@@ -16,4 +21,14 @@ export const adjustmentSchema = object({
     sign: number().oneOf([-1, 1]).required(),
     quantity: createIntegerSchema(RANGES.stockChange),
     note: createTextSchema(MAX_LENGTH.note, "reasonRequired"),
+});
+
+/** One optional quantity per product, as in a stock count or a carry-over. */
+export const stockEntriesSchema = object({
+    entries: array(
+        object({
+            productId: string().required(),
+            quantity: createOptionalIntegerSchema(RANGES.stockQuantity),
+        }),
+    ).required(),
 });

@@ -1,0 +1,76 @@
+import { v4 as createUuid } from "uuid";
+import { buildStockLevels } from "../Domain/stockLevels";
+import { additionSchema, adjustmentSchema, stockQuantitySchema } from "../Domain/stockMovements";
+import { validateInput } from "../Domain/validation";
+import { assertSingleProduct, readProducts } from "./products";
+import { insertRecords, listRecords, selectRecords } from "./records";
+import { RECORD_TYPES } from "./recordTypes";
+import { listMovementTotals, listSaleTotals } from "./totals";
+
+/** Reads what stock levels are derived from. A null `eventId` means all events. */
+export const readStockTotals = async (executor, eventId) => ({
+    products: await readProducts(executor),
+    movementTotals: await listMovementTotals(executor, { eventId }),
+    saleTotals: await listSaleTotals(executor, { eventId }),
+    consignments: await listRecords(executor, RECORD_TYPES.consignments, { eventId }),
+});
+
+/** Returns the event's stock level of every product, archived ones included, in catalogue order. */
+export const listStockLevels = (database, eventId) =>
+    database.runExclusive(async executor =>
+        buildStockLevels(await readStockTotals(executor, eventId)),
+    );
+
+/** Returns the product's movements in the event, the latest first. */
+export const listStockMovements = async (database, { eventId, productId }) =>
+    (await listRecords(database, RECORD_TYPES.stockMovements, { eventId, productId })).reverse();
+
+/** Returns the other events that have stock movements, the latest date first. */
+export const listCarryOverSources = (database, eventId) =>
+    selectRecords(
+        database,
+        RECORD_TYPES.events,
+        `WHERE id <> ? AND EXISTS (SELECT 1 FROM stock_movements WHERE event_id = events.id)
+        ORDER BY date DESC, rowid DESC`,
+        [eventId],
+    );
+
+const insertMovement = async (transaction, movement) => {
+    await assertSingleProduct(transaction, movement.productId);
+    await insertRecords(transaction, RECORD_TYPES.stockMovements, [
+        { id: createUuid(), note: null, at: Date.now(), ...movement },
+    ]);
+};
+
+/** Sets brought for several `{ productId, quantity }` entries in one transaction. */
+export const setBroughtCounts = (database, { eventId, entries }) =>
+    database.runTransaction(async transaction => {
+        for (const { productId, ...input } of entries) {
+            const { quantity } = validateInput(stockQuantitySchema, input);
+            await insertMovement(transaction, { eventId, productId, kind: "brought", quantity });
+        }
+    });
+
+export const setBroughtCount = (database, { eventId, ...entry }) =>
+    setBroughtCounts(database, { eventId, entries: [entry] });
+
+export const addStock = (database, { eventId, productId, ...input }) =>
+    database.runTransaction(transaction => {
+        const { quantity, note } = validateInput(additionSchema, input);
+        return insertMovement(transaction, { eventId, productId, kind: "added", quantity, note });
+    });
+
+export const insertAdjustment = (transaction, { eventId, productId, ...input }) => {
+    const { sign, quantity, note } = validateInput(adjustmentSchema, input);
+    return insertMovement(transaction, {
+        eventId,
+        productId,
+        kind: "adjust",
+        quantity: sign * quantity,
+        note,
+    });
+};
+
+/** Changes the remaining count by `sign` × `quantity`, with the reason in `note`. */
+export const adjustStock = (database, adjustment) =>
+    database.runTransaction(transaction => insertAdjustment(transaction, adjustment));
