@@ -1,0 +1,9 @@
+import { getFSInfo } from "@dr.pogodin/react-native-fs";
+import { MAX_BACKUP_BYTES } from "../Config/limits";
+
+/** Android names the errno in its messages. iOS reports every failed write as ENOENT. */
+export const isNoSpaceError = error => /ENOSPC/.test(error.message);
+
+/** Returns true when `writeError` came from a volume without room for the app's largest file. */
+export const isDiskFull = async writeError =>
+    isNoSpaceError(writeError) || (await getFSInfo()).freeSpace < MAX_BACKUP_BYTES;
