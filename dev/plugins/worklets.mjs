@@ -1,0 +1,25 @@
+import { transformAsync } from "@babel/core";
+
+const APP_MODULE_PATTERN = /^(?!.*\/node_modules\/).*\/src\/.*\.jsx?$/;
+const LIBRARY_MODULE_PATTERN =
+    /node_modules\/react-native-(reanimated|worklets|gesture-handler|sortables)\/.*\.js$/;
+
+/** Compiles worklets with the Babel plugin that Metro uses for the phone. */
+export const createWorkletsPlugin = () => ({
+    name: "worklets",
+    enforce: "pre",
+    transform: {
+        filter: { id: [APP_MODULE_PATTERN, LIBRARY_MODULE_PATTERN] },
+        handler: async (source, filename) => {
+            const { code, map } = await transformAsync(source, {
+                filename,
+                babelrc: false,
+                configFile: false,
+                sourceMaps: true,
+                parserOpts: { plugins: ["jsx"] },
+                plugins: [["react-native-worklets/plugin", { omitNativeOnlyData: true }]],
+            });
+            return { code, map };
+        },
+    },
+});
