@@ -5,6 +5,9 @@ const UNLOCK_TIMEOUT_MILLISECONDS = 10_000;
 const POLL_INTERVAL_MILLISECONDS = 25;
 const POOL_FILE_COUNT = 6;
 
+// By default the library logs each failed statement, including those whose error the app handles.
+self.sqlite3ApiConfig = { warn: console.debug };
+
 const sqliteModule = initializeSqlite();
 const statementCache = new Map();
 let pool;
@@ -26,6 +29,7 @@ const waitUntilUnlocked = async path => {
 };
 
 const closeConnection = () => {
+    statementCache.forEach(statement => statement.finalize());
     statementCache.clear();
     database?.close();
     pool?.pauseVfs();
