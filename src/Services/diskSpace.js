@@ -1,8 +1,8 @@
 import { getFSInfo } from "@dr.pogodin/react-native-fs";
 import { MAX_BACKUP_BYTES } from "../Config/limits";
 
-/** Android names the errno in its messages. iOS reports every failed write as ENOENT. */
-export const isNoSpaceError = error => /ENOSPC/.test(error.message);
+/** Android describes the errno in its messages. iOS reports every failed write as ENOENT. */
+export const isNoSpaceError = error => /No space left on device/.test(error.message);
 
 /** Returns true when `writeError` came from a volume without room for the app's largest file. */
 export const isDiskFull = async writeError =>
