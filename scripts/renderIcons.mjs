@@ -3,6 +3,7 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { chromium } from "@playwright/test";
+import { getChromiumPath } from "../dev/chromium.mjs";
 
 const PROJECT_ROOT = path.resolve(import.meta.dirname, "..");
 const ANDROID_RESOURCES = "android/app/src/main/res";
@@ -59,7 +60,7 @@ const images = [
 ];
 
 const iconSvg = await readFile(path.join(PROJECT_ROOT, "assets/images/icon.svg"), "utf8");
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await chromium.launch({ executablePath: getChromiumPath() });
 const page = await browser.newPage();
 
 for (const { file, variant, size } of images) {
