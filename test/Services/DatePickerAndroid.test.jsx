@@ -12,12 +12,10 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock("@react-native-community/datetimepicker/src/DateTimePickerAndroid", () =>
     jest.requireActual("@react-native-community/datetimepicker/src/DateTimePickerAndroid.android"),
 );
-jest.mock("@react-native-community/datetimepicker/src/picker", () =>
-    jest.requireActual("@react-native-community/datetimepicker/src/picker.android"),
-);
-jest.mock("@react-native-community/datetimepicker/src/datepicker", () =>
-    jest.requireActual("@react-native-community/datetimepicker/src/datepicker.android"),
-);
+jest.mock("@react-native-community/datetimepicker/src/picker", () => ({
+    date: jest.requireActual("@react-native-community/datetimepicker/src/datepicker.android")
+        .default,
+}));
 
 /** Renders the picker. `calls` records its callbacks in order. */
 const renderDialog = () => {
