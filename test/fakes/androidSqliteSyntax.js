@@ -1,4 +1,10 @@
-import SQL from "sql.js";
+import { setFlagsFromString } from "node:v8";
+import noop from "lodash/noop";
+
+// Without these two settings, V8 and Emscripten each print a notice whenever sql.js loads.
+setFlagsFromString("--no-validate-asm");
+global.Module = { printErr: noop };
+const SQL = require("sql.js");
 
 const SCHEMA_STATEMENT = /^\s*(CREATE|ALTER|DROP)\b/i;
 

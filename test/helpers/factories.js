@@ -2,6 +2,8 @@ import { updateCart } from "../../src/Api/cart";
 import { completeSale } from "../../src/Api/checkout";
 import { createEvent, findOpenEvent, getEvent, openEvent } from "../../src/Api/events";
 import { createProduct, listProducts } from "../../src/Api/products";
+import { insertRecords, listRecords } from "../../src/Api/records";
+import { RECORD_TYPES } from "../../src/Api/recordTypes";
 import { setBroughtCount } from "../../src/Api/stock";
 import { changeLineQuantity, setPriceOverride, updatePayment } from "../../src/Domain/cart";
 import { calculateCheckout } from "../../src/Domain/checkout";
@@ -95,3 +97,22 @@ export const createCompletedSale = async (database, { event, ...cartOptions }) =
 
 /** Returns the payment of a seller who typed `amount` on the keypad. */
 export const createCashPayment = amount => ({ mode: "digits", amount });
+
+/** Stores `copyCount` copies of `sale` and its lines in a few statements, and returns their ids. */
+export const copySale = async (database, { sale, copyCount }) => {
+    const lines = await listRecords(database, RECORD_TYPES.saleLines, { saleId: sale.id });
+    const saleIds = Array.from({ length: copyCount }, (_, index) => `copy-${index}`);
+    await insertRecords(
+        database,
+        RECORD_TYPES.sales,
+        saleIds.map(id => ({ ...sale, id })),
+    );
+    await insertRecords(
+        database,
+        RECORD_TYPES.saleLines,
+        saleIds.flatMap(saleId =>
+            lines.map((line, index) => ({ ...line, id: `${saleId}-${index}`, saleId })),
+        ),
+    );
+    return saleIds;
+};
