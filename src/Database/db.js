@@ -16,11 +16,19 @@ const classifyError = error => {
     return error;
 };
 
-// ROLLBACK fails when SQLite has already rolled back, and that must not hide the original error.
-const rollBack = connection => connection.executeSql("ROLLBACK", []).catch(noop);
+/**
+ * Resolves to whether ROLLBACK succeeded. It also fails when SQLite has already rolled back, and
+ * that must not hide the original error.
+ */
+const rollBack = connection =>
+    connection.executeSql("ROLLBACK", []).then(
+        () => true,
+        () => false,
+    );
 
 const createDatabase = (connection, onCorruption) => {
     let queueTail = Promise.resolve();
+    let hasRollbackFailed = false;
 
     const executor = {
         executeSql: async (sql, parameters = []) => {
@@ -37,7 +45,14 @@ const createDatabase = (connection, onCorruption) => {
     };
 
     const runExclusive = callback => {
-        const result = queueTail.then(() => callback(executor));
+        const result = queueTail.then(async () => {
+            // A write inside a transaction that was left open would succeed and never be committed.
+            if (hasRollbackFailed) {
+                hasRollbackFailed = false;
+                await rollBack(connection);
+            }
+            return callback(executor);
+        });
         queueTail = result.then(noop, noop);
         return result;
     };
@@ -50,7 +65,7 @@ const createDatabase = (connection, onCorruption) => {
                 await transaction.executeSql("COMMIT");
                 return result;
             } catch (error) {
-                await rollBack(connection);
+                hasRollbackFailed = !(await rollBack(connection));
                 throw error;
             }
         });
