@@ -1,6 +1,7 @@
 import attempt from "lodash/attempt";
 import { RANGES } from "../Config/limits";
 import { EMPTY_CART } from "./cart";
+import { DomainError } from "./DomainError";
 import { isIntegerInRange } from "./parsing";
 import { PAYMENT_MODES } from "./payment";
 
@@ -19,7 +20,14 @@ const isCart = cart =>
     PAYMENT_MODES.includes(cart.payment?.mode) &&
     isIntegerInRange(cart.payment.amount, RANGES.amount);
 
-export const serializeCart = cart => (cart.lines.length === 0 ? null : JSON.stringify(cart));
+/** Throws for a cart that parseStoredCart would discard, since storing it would lose every line. */
+export const serializeCart = cart => {
+    const json = JSON.stringify(cart);
+    if (!isCart(cart)) {
+        throw new DomainError("INVALID_INPUT", `serializeCart: cart ${json} has an invalid value`);
+    }
+    return cart.lines.length === 0 ? null : json;
+};
 
 /** The inverse of serializeCart. Returns null when `json` is corrupt. */
 export const parseStoredCart = json => {
