@@ -1,3 +1,5 @@
+import round from "lodash/round";
+
 const MINUS_SIGN = "−";
 export const NO_VALUE = "—";
 
@@ -18,9 +20,12 @@ export const formatCount = count => formatMoney(count, "");
 
 export const formatSignedCount = count => formatSignedMoney(count, "");
 
+// The ratio is rounded before it is scaled, because 0.575 * 100 is 57.49999999999999.
+const convertToPercent = ratio => Math.round(round(ratio, 2) * 100);
+
 /** Formats 0.425 as "43%", and null, the ratio with denominator 0, as "—". */
 export const formatPercent = ratio =>
-    ratio === null ? NO_VALUE : `${formatCount(Math.round(ratio * 100))}%`;
+    ratio === null ? NO_VALUE : `${formatCount(convertToPercent(ratio))}%`;
 
 /** Formats lines of `{ name, quantity }` as "Vol.3 × 2, Postcard × 1". */
 export const formatLineSummary = lines =>
