@@ -23,7 +23,8 @@ export const createTextSchema = (maxLength, requiredKey = "required") =>
     createOptionalTextSchema(maxLength).test(
         "required",
         { key: requiredKey },
-        value => !isBlank(value),
+        // Strict validation skips the transform, so empty text can reach this test.
+        value => !isBlank(value) && sanitizeText(value) !== "",
     );
 
 const createRangeMessage = ({ min, max }) => ({
