@@ -1,0 +1,48 @@
+import {
+    calculateCountedAmount,
+    cashCountSchema,
+    getCountStatus,
+    isYen,
+} from "../../src/Domain/cash";
+
+test.each([
+    ["¥", true],
+    ["￥", true],
+    ["円", true],
+    ["jpy", true],
+    ["$", false],
+])("isYen(%j) is %p", (currency, expected) => {
+    expect(isYen(currency)).toBe(expected);
+});
+
+test.each([
+    [[], null],
+    [[{ denomination: 1000, quantity: 0 }], 0],
+    [
+        [
+            { denomination: 1000, quantity: 3 },
+            { denomination: 50, quantity: 2 },
+        ],
+        3100,
+    ],
+])("calculateCountedAmount(%j) is %p", (entries, expected) => {
+    expect(calculateCountedAmount(entries)).toBe(expected);
+});
+
+test.each([
+    [null, "notCounted"],
+    [0, "matching"],
+    [1, "over"],
+    [-1, "short"],
+])("a difference of %p is %s", (difference, expected) => {
+    expect(getCountStatus(difference)).toBe(expected);
+});
+
+test.each([
+    [{ denomination: 100, quantity: 9999 }, true],
+    [{ denomination: 100, quantity: 10_000 }, false],
+    [{ denomination: 1, quantity: 99_999_999 }, true],
+    [{ denomination: 25, quantity: 1 }, false],
+])("the validity of the cash count entry %j is %p", (entry, expected) => {
+    expect(cashCountSchema.isValidSync({ entries: [entry] })).toBe(expected);
+});
