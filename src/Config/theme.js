@@ -20,7 +20,7 @@ export const PALETTES = {
         onPrimary: "#FFFFFF",
         primaryContainer: "#E3F2FD",
         onPrimaryContainer: "#1565C0",
-        chartBar: "#90CAF9",
+        primaryMuted: "#90CAF9",
         background: "#F5F5F5",
         surface: "#FFFFFF",
         raisedSurface: "#FFFFFF",
@@ -43,7 +43,7 @@ export const PALETTES = {
         onPrimary: "#0A1929",
         primaryContainer: "#173049",
         onPrimaryContainer: "#90CAF9",
-        chartBar: "#2F5E8C",
+        primaryMuted: "#2F5E8C",
         background: "#101418",
         surface: "#1B2128",
         raisedSurface: "#36414D",
@@ -65,6 +65,7 @@ export const PALETTES = {
 export const TONES = {
     primary: { background: "primary", foreground: "onPrimary" },
     tonal: { background: "primaryContainer", foreground: "onPrimaryContainer" },
+    selected: { background: "primaryMuted", foreground: "onSurface" },
     surface: { background: "surface", foreground: "onPrimaryContainer" },
     plain: { background: "transparent", foreground: "onPrimaryContainer" },
     neutral: { background: "background", foreground: "onSurfaceVariant" },
@@ -99,12 +100,16 @@ export const FONTS = {
 export const TEXT_VARIANTS = {
     micro: { fontSize: 11, lineHeight: 16, weight: "medium" },
     caption: { fontSize: 12, lineHeight: 18, weight: "regular" },
+    tile: { fontSize: 12, lineHeight: 16, weight: "medium" },
+    table: { fontSize: 13, lineHeight: 19, weight: "regular" },
     body: { fontSize: 14, lineHeight: 21, weight: "regular" },
     label: { fontSize: 14, lineHeight: 21, weight: "medium" },
     heading: { fontSize: 16, lineHeight: 24, weight: "semiBold" },
+    subtitle: { fontSize: 18, lineHeight: 26, weight: "semiBold" },
     title: { fontSize: 20, lineHeight: 28, weight: "semiBold" },
     amount: { fontSize: 24, lineHeight: 32, weight: "bold" },
     display: { fontSize: 36, lineHeight: 48, weight: "bold" },
+    hero: { fontSize: 76, lineHeight: 96, weight: "bold" },
 };
 
 /** Every layout is designed for text up to this scale. */
@@ -123,6 +128,8 @@ export const SHADOWS = {
 export const SIZES = {
     touchTarget: 44,
     button: 52,
+    key: 48,
+    keyGap: 6,
     maxContentWidth: 720,
     maxSheetWidth: 520,
 };
@@ -130,3 +137,4 @@ export const SIZES = {
 export const BREAKPOINTS = { narrowWidth: 360, wideWidth: 720, shortHeight: 640, flatHeight: 480 };
 
 export const ANIMATION_DURATION_MS = 200;
+export const PRESSED_OPACITY = 0.6;

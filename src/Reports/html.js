@@ -20,7 +20,7 @@ const renderChartLabel = ({ labelX, labelY }, anchor, text) =>
 
 const renderBar = bar => {
     const { x, y, width, height, rx } = bar.rectangle;
-    const fill = bar.isPeak ? COLORS.primary : COLORS.chartBar;
+    const fill = bar.isPeak ? COLORS.primary : COLORS.primaryMuted;
     const label = bar.hasLabel ? renderChartLabel(bar, "middle", bar.label) : "";
     return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" fill="${fill}"/>${label}`;
 };

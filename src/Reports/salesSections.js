@@ -78,15 +78,21 @@ export const buildDaySection = ({ days }, { t, formatAmount, formatIsoDate }) =>
     };
 };
 
-export const buildEventSection = (report, { t, formatAmount, formatIsoDate }) => {
+/** The fields of an event summary by which events are compared, with their formatters. */
+export const listEventMeasures = ({ formatAmount }) => [
+    { key: "grossTotal", format: formatAmount },
+    { key: "saleCount", format: formatCount },
+    { key: "unitCount", format: formatCount },
+    { key: "averageSaleAmount", format: formatAmount },
+];
+
+export const buildEventSection = (report, localizer) => {
+    const { t, formatAmount, formatIsoDate } = localizer;
     if (report.eventSummaries.length === 0) {
         return null;
     }
     const figures = [
-        { key: "grossTotal", format: formatAmount },
-        { key: "saleCount", format: formatCount },
-        { key: "unitCount", format: formatCount },
-        { key: "averageSaleAmount", format: formatAmount },
+        ...listEventMeasures(localizer),
         ...(report.hasCosts ? [{ key: "profit", format: formatAmount }] : []),
     ];
     const formatFigures = summary => figures.map(({ key, format }) => format(summary[key]));

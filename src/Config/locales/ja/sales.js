@@ -1,0 +1,32 @@
+export default {
+    listTitle: "会計履歴",
+    detailTitle: "会計の詳細",
+    emptyTitle: "まだ会計がありません",
+    emptyMessage: "完了した会計がここに並びます。",
+    goToRegister: "レジを開く",
+    status: {
+        completed: "完了",
+        voided: "取消済",
+    },
+    received: "お預かり",
+    change: "おつり",
+    freeLine: "無料",
+    paymentMethod: "支払い方法",
+    paymentMethods: {
+        cash: "現金",
+        cashless: "キャッシュレス",
+    },
+    void: "会計を取り消す",
+    voidTitle: "この会計を取り消しますか？",
+    voidMessage: "{{total}}を売上から除き、在庫を戻します。会計は取り消し線つきで履歴に残ります。",
+    voidClosedEvent: "このイベントは終了しています。取り消すと集計結果が変わります。",
+    voidConfirm: "取り消す",
+    voidedAt: "{{time}} に取り消し",
+    noReason: "理由の記入なし",
+    fix: "打ち直す",
+    fixTitle: "この会計を打ち直しますか？",
+    fixMessage:
+        "{{total}}の会計を取り消し、内容をカートに戻します。直してから、もう一度会計してください。",
+    fixConfirm: "カートに戻す",
+    fixReason: "打ち直し",
+};

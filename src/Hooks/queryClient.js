@@ -1,0 +1,30 @@
+import { QueryClient } from "@tanstack/react-query";
+
+/** The prefix of every query that a screen runs on stored records. */
+export const RECORDS_KEY = ["records"];
+export const SHARED_STATE_KEY = ["sharedState"];
+export const COVERS_KEY = ["covers"];
+
+// The default network mode would pause queries and mutations while the phone is offline.
+const OFFLINE_OPTIONS = { networkMode: "always", retry: false };
+
+export const createQueryClient = () =>
+    new QueryClient({
+        defaultOptions: {
+            // Only this app writes the database, so a result is fresh until a write says otherwise.
+            queries: { ...OFFLINE_OPTIONS, staleTime: Infinity, gcTime: 0 },
+            mutations: { ...OFFLINE_OPTIONS, gcTime: 0 },
+        },
+    });
+
+/**
+ * Refetches the visible screen's queries. Those of other screens are reset, so that they cost a
+ * write nothing and never paint a figure from before it. A failed refetch does not reject.
+ */
+export const refreshRecords = queryClient => {
+    queryClient.resetQueries({ queryKey: RECORDS_KEY, type: "inactive" });
+    return queryClient.invalidateQueries({ queryKey: RECORDS_KEY, type: "active" });
+};
+
+export const refreshSharedState = queryClient =>
+    queryClient.invalidateQueries({ queryKey: SHARED_STATE_KEY });

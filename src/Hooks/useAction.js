@@ -1,0 +1,44 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import noop from "lodash/noop";
+import { useRef } from "react";
+import { refreshRecords, refreshSharedState } from "./queryClient";
+import { useReportError } from "./useFeedback";
+
+/**
+ * A mutation for a button. `run(parameters, onSuccess)` is ignored while a run is in flight, so a
+ * double tap acts once. It resolves to whether it succeeded; a failure is shown to the user as
+ * `errors.<code>`, or else as `errors.<fallbackErrorCode>`. The other options are useMutation's.
+ */
+export const useAction = ({ fallbackErrorCode, ...options }) => {
+    const reportError = useReportError();
+    const isRunningRef = useRef(false);
+    const { mutateAsync, isPending, variables, error, reset } = useMutation({
+        onError: failure => reportError(failure, fallbackErrorCode),
+        ...options,
+    });
+
+    const run = async (parameters, onSuccess = noop) => {
+        if (isRunningRef.current) {
+            return false;
+        }
+        isRunningRef.current = true;
+        let result;
+        try {
+            result = await mutateAsync(parameters);
+        } catch {
+            return false;
+        } finally {
+            isRunningRef.current = false;
+        }
+        onSuccess(result);
+        return true;
+    };
+
+    return { run, isPending, variables, error, reset };
+};
+
+/** Returns a function that brings the stores and the visible screen up to date after a write. */
+export const useRefreshAfterWrite = () => {
+    const queryClient = useQueryClient();
+    return () => Promise.all([refreshSharedState(queryClient), refreshRecords(queryClient)]);
+};

@@ -1,0 +1,50 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
+import { updateCart } from "../Api/cart";
+import { completeSale } from "../Api/checkout";
+import { setCart, setCompletedSale } from "../Stores/cartStore";
+import { refreshRecords } from "./queryClient";
+import { usePlayFeedback, useReportError } from "./useFeedback";
+import { useServices } from "./useServices";
+
+// These bypass useAction: a rapid tap must be queued, not ignored, and pending state would cost
+// every tap two more renders.
+
+/** Returns a function that commits `operation(cart)`, publishes it, and resolves to its success. */
+export const useUpdateCart = () => {
+    const { database } = useServices();
+    const playFeedback = usePlayFeedback();
+    const reportError = useReportError();
+    return useCallback(
+        async (operation, { isAddition = false } = {}) => {
+            try {
+                setCart(await updateCart(database, operation));
+            } catch (error) {
+                reportError(error);
+                return false;
+            }
+            if (isAddition) {
+                playFeedback("add");
+            }
+            return true;
+        },
+        [database, playFeedback, reportError],
+    );
+};
+
+export const useCompleteSale = () => {
+    const { database } = useServices();
+    const queryClient = useQueryClient();
+    const playFeedback = usePlayFeedback();
+    const reportError = useReportError();
+
+    const publishSale = sale => {
+        if (sale !== null) {
+            setCompletedSale(sale);
+            playFeedback("complete");
+            refreshRecords(queryClient);
+        }
+    };
+
+    return parameters => completeSale(database, parameters).then(publishSale, reportError);
+};
