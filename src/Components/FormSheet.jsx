@@ -1,0 +1,14 @@
+import EditSheet from "./EditSheet";
+import SubmitButton from "./SubmitButton";
+
+/** A sheet around the fields of a useForm `form`. */
+const FormSheet = ({ form, submitLabel, ...sheetProps }) => (
+    <EditSheet
+        {...sheetProps}
+        isDirty={form.isDirty}
+        footer={<SubmitButton form={form} label={submitLabel} />}
+        onClose={form.finish}
+    />
+);
+
+export default FormSheet;

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../Config/theme";
+import Icon from "./Icon";
+import IconTile from "./IconTile";
+import { layout } from "./layoutStyles";
+import Note from "./Note";
+import TouchTarget from "./TouchTarget";
+import Typography from "./Typography";
+
+/**
+ * From left to right: `icon` or `leading`, `title` above the text `description` and the
+ * element `details`, `value`, then `trailing`.
+ * With `onPress` the row is a button, and `trailing` defaults to a chevron.
+ */
+const ListRow = ({
+    icon,
+    iconTone,
+    leading,
+    title,
+    description,
+    details,
+    value,
+    onPress,
+    trailing = onPress && <Icon name="chevron-right" />,
+    ...touchProps
+}) => {
+    const content = (
+        <>
+            {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+            <View style={layout.fill}>
+                <Typography variant="label">{title}</Typography>
+                {description && <Note>{description}</Note>}
+                {details}
+            </View>
+            {value && <Typography weight="semiBold">{value}</Typography>}
+            {trailing}
+        </>
+    );
+    const style = [layout.wideRow, styles.row];
+    return onPress ? (
+        <TouchTarget onPress={onPress} style={style} {...touchProps}>
+            {content}
+        </TouchTarget>
+    ) : (
+        <View accessible={!trailing} style={style}>
+            {content}
+        </View>
+    );
+};
+
+export default ListRow;
+
+const styles = StyleSheet.create({
+    row: { minHeight: 54, paddingVertical: SPACING.sm + 1 },
+});

@@ -1,0 +1,7 @@
+import TextField from "./TextField";
+
+const NumberField = fieldProps => (
+    <TextField inputMode="numeric" selectTextOnFocus {...fieldProps} />
+);
+
+export default NumberField;

@@ -1,0 +1,50 @@
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLocalizer } from "../Hooks/useLocalizer";
+import EmptyState from "./EmptyState";
+import { layout } from "./layoutStyles";
+import LoadingIndicator from "./LoadingIndicator";
+
+/**
+ * Renders `children(query.data)`, or the query's loading or error state. While the query reloads
+ * after a reset, the previous content stays mounted but hidden: it keeps its size and scroll
+ * offset, and paints no outdated figure. It fills its parent unless `isInline`.
+ */
+const QueryView = ({ query, isInline = false, children }) => {
+    const { t } = useLocalizer();
+    const contentRef = useRef(null);
+
+    if (query.isError) {
+        return (
+            <EmptyState
+                isInline={isInline}
+                icon="alert-circle-outline"
+                title={t("common.loadFailed")}
+                message={t("common.loadFailedMessage")}
+                actionLabel={t("common.retry")}
+                onAction={query.refetch}
+            />
+        );
+    }
+    if (query.isSuccess) {
+        contentRef.current = children(query.data);
+    }
+    return (
+        <View style={!isInline && layout.fill}>
+            <View
+                aria-hidden={query.isPending}
+                collapsable={false}
+                style={[isInline ? layout.stack : layout.fill, query.isPending && styles.hidden]}
+            >
+                {contentRef.current}
+            </View>
+            {query.isPending && query.isFetching && <LoadingIndicator />}
+        </View>
+    );
+};
+
+export default QueryView;
+
+const styles = StyleSheet.create({
+    hidden: { opacity: 0, pointerEvents: "none" },
+});

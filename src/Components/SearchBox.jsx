@@ -1,0 +1,49 @@
+import { useRef } from "react";
+import { useLocalizer } from "../Hooks/useLocalizer";
+import { createThemedStyles } from "../Hooks/useTheme";
+import Icon from "./Icon";
+import IconButton from "./IconButton";
+import TextBox from "./TextBox";
+
+const SearchBox = ({ value, onChange, autoFocus, style }) => {
+    const styles = useStyles();
+    const { t } = useLocalizer();
+    const inputRef = useRef(null);
+
+    const clearText = () => {
+        inputRef.current.clear();
+        onChange("");
+    };
+
+    return (
+        <TextBox
+            ref={inputRef}
+            role="searchbox"
+            label={t("common.searchProducts")}
+            placeholder={t("common.searchProducts")}
+            enterKeyHint="search"
+            autoCapitalize="none"
+            autoFocus={autoFocus}
+            value={value}
+            onChange={onChange}
+            leading={<Icon name="magnify" />}
+            trailing={
+                value !== "" && (
+                    <IconButton
+                        icon="close-circle"
+                        iconSize={18}
+                        label={t("common.clearSearch")}
+                        onPress={clearText}
+                    />
+                )
+            }
+            style={[styles.box, style]}
+        />
+    );
+};
+
+export default SearchBox;
+
+const useStyles = createThemedStyles(colors => ({
+    box: { paddingRight: 0, borderColor: colors.border },
+}));

@@ -1,0 +1,64 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADII, SIZES, SPACING } from "../Config/theme";
+import { useLayout } from "../Hooks/useLayout";
+import { layout } from "./layoutStyles";
+import ModalLayer from "./ModalLayer";
+import Portal from "./Portal";
+import SheetHeader from "./SheetHeader";
+
+/**
+ * A bottom sheet, open while it is mounted. `children` scroll and `footer` stays visible: below
+ * them, or beside them on a phone in landscape.
+ */
+const Sheet = ({ title, headerAction, footer, onClose, children }) => {
+    const insets = useSafeAreaInsets();
+    const { isFlat } = useLayout();
+    const paddingBottom = Math.max(insets.bottom, SPACING.md);
+    return (
+        <Portal>
+            <ModalLayer
+                label={title}
+                position="bottom"
+                surfaceStyle={[styles.sheet, isFlat && styles.flatSheet, { paddingBottom }]}
+                onClose={onClose}
+            >
+                <SheetHeader title={title} action={headerAction} onClose={onClose} />
+                <View style={[layout.shrink, isFlat && styles.columns]}>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        alwaysBounceVertical={false}
+                        style={isFlat && layout.fill}
+                        contentContainerStyle={styles.content}
+                    >
+                        {children}
+                    </ScrollView>
+                    {footer && (
+                        <View style={[styles.footer, isFlat && styles.flatFooter]}>{footer}</View>
+                    )}
+                </View>
+            </ModalLayer>
+        </Portal>
+    );
+};
+
+export default Sheet;
+
+const styles = StyleSheet.create({
+    sheet: {
+        maxWidth: SIZES.maxSheetWidth,
+        borderTopLeftRadius: RADII.sheet,
+        borderTopRightRadius: RADII.sheet,
+    },
+    flatSheet: { maxWidth: SIZES.maxContentWidth },
+    columns: { flexDirection: "row" },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+    footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+    flatFooter: {
+        width: "50%",
+        minWidth: 312,
+        justifyContent: "flex-end",
+        paddingLeft: 0,
+        paddingTop: 0,
+    },
+});

@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { useLayout } from "../Hooks/useLayout";
+import { useRowLimit } from "../Hooks/useRowLimit";
+import ShowMoreButton from "./ShowMoreButton";
+import TableHeader from "./TableHeader";
+import { layOutTable } from "./tableLayout";
+import TableRow from "./TableRow";
+
+/** Draws a report section across a card. See TableHeader for `sorting` and `onSort`. */
+const Table = ({ section, sorting, onSort, onPressRow }) => {
+    const { cardContentWidth, fontScale } = useLayout();
+    const { columns, rows, totalRow } = section;
+    const rowLimit = useRowLimit(rows);
+    const tableLayout = layOutTable(section, { width: cardContentWidth, fontScale });
+    return (
+        <View>
+            {columns && (
+                <TableHeader
+                    columns={columns}
+                    tableLayout={tableLayout}
+                    sorting={sorting}
+                    onSort={onSort}
+                />
+            )}
+            {rowLimit.visibleRows.map((row, index) => (
+                <TableRow
+                    key={index}
+                    row={row}
+                    columns={columns}
+                    tableLayout={tableLayout}
+                    hasDivider={index > 0 || columns !== undefined}
+                    onPress={onPressRow && (() => onPressRow(index))}
+                />
+            ))}
+            <ShowMoreButton rowLimit={rowLimit} />
+            {totalRow && (
+                <TableRow isTotal row={totalRow} columns={columns} tableLayout={tableLayout} />
+            )}
+        </View>
+    );
+};
+
+export default Table;
