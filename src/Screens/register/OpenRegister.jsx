@@ -1,0 +1,56 @@
+import { useState } from "react";
+import EventHeader from "../../Components/EventHeader";
+import IconButton from "../../Components/IconButton";
+import NoProductsState from "../../Components/NoProductsState";
+import QueryView from "../../Components/QueryView";
+import Screen from "../../Components/Screen";
+import { useStockLevels } from "../../Hooks/queries";
+import { useLocalizer } from "../../Hooks/useLocalizer";
+import { useWakeLock } from "../../Hooks/useWakeLock";
+import { useSettingsStore } from "../../Stores/settingsStore";
+import RegisterBody from "./RegisterBody";
+import SaleListButton from "./SaleListButton";
+
+const OpenRegister = ({ event }) => {
+    const { t } = useLocalizer();
+    const stockLevelsQuery = useStockLevels(event.id);
+    // null while the search box is closed.
+    const [searchText, setSearchText] = useState(null);
+    const isSearching = searchText !== null;
+    useWakeLock(useSettingsStore(settings => settings.keepScreenOn));
+
+    const header = (
+        <EventHeader>
+            <IconButton
+                tone="header"
+                iconSize={24}
+                icon={isSearching ? "magnify-close" : "magnify"}
+                label={t(isSearching ? "register.closeSearch" : "register.search")}
+                onPress={() => setSearchText(isSearching ? null : "")}
+            />
+            <SaleListButton />
+        </EventHeader>
+    );
+
+    // The keyboard covers the cart panel instead of lifting it over the search results.
+    return (
+        <Screen header={header} avoidsKeyboard={false}>
+            <QueryView query={stockLevelsQuery}>
+                {stockLevels =>
+                    stockLevels.every(level => level.product.archived) ? (
+                        <NoProductsState />
+                    ) : (
+                        <RegisterBody
+                            event={event}
+                            stockLevels={stockLevels}
+                            searchText={searchText}
+                            onSearch={setSearchText}
+                        />
+                    )
+                }
+            </QueryView>
+        </Screen>
+    );
+};
+
+export default OpenRegister;
