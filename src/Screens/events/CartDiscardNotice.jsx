@@ -1,0 +1,11 @@
+import Notice from "../../Components/Notice";
+import { useLocalizer } from "../../Hooks/useLocalizer";
+import { useCartStore } from "../../Stores/cartStore";
+
+const CartDiscardNotice = () => {
+    const { t } = useLocalizer();
+    const hasCartLines = useCartStore(state => state.cart.lines.length > 0);
+    return hasCartLines && <Notice icon="cart-remove" message={t("events.cartWillBeDiscarded")} />;
+};
+
+export default CartDiscardNotice;

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+import { layout } from "../../Components/layoutStyles";
+import Note from "../../Components/Note";
+import { TEXT_VARIANTS } from "../../Config/theme";
+import { formatLocalTime } from "../../Domain/dates";
+import { formatCount } from "../../Domain/formatting";
+import { useProductHistory } from "../../Hooks/queries";
+import { useLayout } from "../../Hooks/useLayout";
+import { useLocalizer } from "../../Hooks/useLocalizer";
+
+const RESULT_COUNT = 3;
+
+const describeResult = ({ soldCount, stockedCount, sellOutSale }, t) => {
+    const counts = { sold: formatCount(soldCount), stocked: formatCount(stockedCount) };
+    return sellOutSale
+        ? t("stock.pastSellOut", { ...counts, time: formatLocalTime(sellOutSale) })
+        : t("stock.pastResult", counts);
+};
+
+/** The product's last results in other events. Its height is constant, so the keypad stays put. */
+const PastResults = ({ eventId, productId }) => {
+    const { t } = useLocalizer();
+    const { fontScale } = useLayout();
+    const { data: history } = useProductHistory(productId);
+    const results = history
+        ?.filter(({ event }) => event.id !== eventId && event.status !== "planned")
+        .slice(0, RESULT_COUNT);
+    return (
+        <View
+            style={[
+                styles.results,
+                { minHeight: RESULT_COUNT * TEXT_VARIANTS.caption.lineHeight * fontScale },
+            ]}
+        >
+            {results?.length === 0 && <Note align="center">{t("stock.noPastResults")}</Note>}
+            {results?.map(result => (
+                <View
+                    key={result.event.id}
+                    accessible
+                    aria-label={`${result.event.name}${describeResult(result, t)}`}
+                    style={styles.result}
+                >
+                    <Note numberOfLines={1} style={layout.shrink}>
+                        {result.event.name}
+                    </Note>
+                    <Note>{describeResult(result, t)}</Note>
+                </View>
+            ))}
+        </View>
+    );
+};
+
+export default PastResults;
+
+const styles = StyleSheet.create({
+    results: { justifyContent: "center" },
+    result: { flexDirection: "row" },
+});
