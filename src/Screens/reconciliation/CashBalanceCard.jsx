@@ -1,0 +1,79 @@
+import { StyleSheet, View } from "react-native";
+import Card from "../../Components/Card";
+import { layout } from "../../Components/layoutStyles";
+import Note from "../../Components/Note";
+import Typography from "../../Components/Typography";
+import { SPACING, TONES } from "../../Config/theme";
+import { getCountStatus } from "../../Domain/cash";
+import { NO_VALUE } from "../../Domain/formatting";
+import { useLayout } from "../../Hooks/useLayout";
+import { useLocalizer } from "../../Hooks/useLocalizer";
+import { COUNT_STATUS_TONES } from "./countTones";
+
+/** Compares the expected cash with `countedAmount`, the count as typed so far, or null. */
+const CashBalanceCard = ({
+    cashBalance: { openingCashAmount, cashRevenue, movementAmount, expectedAmount },
+    countedAmount,
+}) => {
+    const { t, formatAmount } = useLocalizer();
+    const { isNarrow } = useLayout();
+    const isCounted = countedAmount !== null;
+    const status = getCountStatus(isCounted ? countedAmount - expectedAmount : null);
+    const figures = [
+        { label: t("reconciliation.expected"), value: formatAmount(expectedAmount) },
+        {
+            label: t("reconciliation.counted"),
+            value: isCounted ? formatAmount(countedAmount) : NO_VALUE,
+            align: "center",
+        },
+        {
+            label: t(`reconciliation.countStatus.${status}`),
+            value: isCounted ? formatAmount(Math.abs(countedAmount - expectedAmount)) : NO_VALUE,
+            color: isCounted ? TONES[COUNT_STATUS_TONES[status]].foreground : undefined,
+            align: "right",
+        },
+    ];
+    const formula = [
+        t("reconciliation.expectedFormula", {
+            opening: formatAmount(openingCashAmount),
+            sales: formatAmount(cashRevenue),
+        }),
+        movementAmount !== 0 &&
+            t(movementAmount > 0 ? "reconciliation.plusCashIn" : "reconciliation.minusCashOut", {
+                amount: formatAmount(Math.abs(movementAmount)),
+            }),
+    ];
+    return (
+        <Card style={styles.card}>
+            <View style={styles.figures}>
+                {figures.map(({ label, value, color, align }) => (
+                    <View
+                        key={label}
+                        accessible
+                        aria-label={`${label} ${value}`}
+                        style={layout.fill}
+                    >
+                        <Note align={align}>{label}</Note>
+                        <Typography
+                            variant="title"
+                            weight="bold"
+                            color={color}
+                            align={align}
+                            fitLength={isNarrow ? 6.5 : 8}
+                        >
+                            {value}
+                        </Typography>
+                    </View>
+                ))}
+            </View>
+            <Note>{formula.filter(Boolean).join(" ")}</Note>
+        </Card>
+    );
+};
+
+export default CashBalanceCard;
+
+const styles = StyleSheet.create({
+    card: { gap: SPACING.xs, paddingVertical: SPACING.md },
+    figures: { flexDirection: "row" },
+});

@@ -1,0 +1,40 @@
+import EmptyState from "../../Components/EmptyState";
+import Note from "../../Components/Note";
+import ScrollPage from "../../Components/ScrollPage";
+import { useLocalizer } from "../../Hooks/useLocalizer";
+import ConsignorCard from "./ConsignorCard";
+import EventReportScreen from "./EventReportScreen";
+import { useShowStock } from "./useShowStock";
+
+const ConsignmentScreen = ({ route }) => {
+    const { t } = useLocalizer();
+    const showStock = useShowStock(route.params.eventId);
+    return (
+        <EventReportScreen title={t("reconciliation.consignment")}>
+            {({ event, consignors }) =>
+                consignors.length === 0 ? (
+                    <EmptyState
+                        icon="handshake-outline"
+                        title={t("reconciliation.noConsignmentTitle")}
+                        message={t("reconciliation.noConsignmentMessage")}
+                        actionLabel={t("reconciliation.goToStock")}
+                        onAction={showStock}
+                    />
+                ) : (
+                    <ScrollPage>
+                        {consignors.map(consignor => (
+                            <ConsignorCard
+                                key={consignor.consignorName}
+                                event={event}
+                                consignor={consignor}
+                            />
+                        ))}
+                        <Note>{t("reconciliation.consignmentHint")}</Note>
+                    </ScrollPage>
+                )
+            }
+        </EventReportScreen>
+    );
+};
+
+export default ConsignmentScreen;

@@ -1,0 +1,72 @@
+import BackupRow from "../../Components/BackupRow";
+import BottomBar from "../../Components/BottomBar";
+import Button from "../../Components/Button";
+import ListCard from "../../Components/ListCard";
+import ListRow from "../../Components/ListRow";
+import Note from "../../Components/Note";
+import Notice from "../../Components/Notice";
+import ScrollPage from "../../Components/ScrollPage";
+import SectionTitle from "../../Components/SectionTitle";
+import SummaryCard from "../../Components/SummaryCard";
+import { useBackupOnUnmount } from "../../Hooks/useAutomaticBackups";
+import { useLocalizer } from "../../Hooks/useLocalizer";
+import { buildSummaryFigures, formatEventCaption } from "../../Reports/salesDocument";
+import EventReportScreen from "./EventReportScreen";
+import ProfitCard from "./ProfitCard";
+import ReconciliationSteps from "./ReconciliationSteps";
+
+const EventReconciliationScreen = ({ navigation, route }) => {
+    const localizer = useLocalizer();
+    const { t } = localizer;
+    useBackupOnUnmount("reconciled");
+
+    const renderReport = report => (
+        <>
+            <ScrollPage>
+                {route.params.isJustClosed && (
+                    <Notice
+                        tone="success"
+                        icon="check-circle"
+                        message={t("reconciliation.justClosed")}
+                    />
+                )}
+                <SectionTitle>{formatEventCaption(report.event, localizer)}</SectionTitle>
+                {report.hasCosts ? (
+                    <ProfitCard report={report} />
+                ) : (
+                    <SummaryCard figures={buildSummaryFigures(report, localizer)} />
+                )}
+                <ReconciliationSteps report={report} />
+                <ListCard>
+                    <ListRow
+                        icon="export-variant"
+                        title={t("export.title")}
+                        description={t(
+                            report.hasSales
+                                ? "reconciliation.exportDescription"
+                                : "stats.noEventSales",
+                        )}
+                        onPress={
+                            report.hasSales
+                                ? () =>
+                                      navigation.navigate("Export", {
+                                          event: report.event,
+                                          scope: "event",
+                                      })
+                                : undefined
+                        }
+                    />
+                    <BackupRow />
+                </ListCard>
+                <Note>{t("backup.onlyOnDevice")}</Note>
+            </ScrollPage>
+            <BottomBar>
+                <Button label={t("common.done")} onPress={navigation.goBack} />
+            </BottomBar>
+        </>
+    );
+
+    return <EventReportScreen title={t("reconciliation.title")}>{renderReport}</EventReportScreen>;
+};
+
+export default EventReconciliationScreen;

@@ -1,0 +1,33 @@
+import EmptyState from "../../Components/EmptyState";
+import { useLocalizer } from "../../Hooks/useLocalizer";
+import EventReportScreen from "./EventReportScreen";
+import StockCountForm from "./StockCountForm";
+import { useShowStock } from "./useShowStock";
+
+const StockCountScreen = ({ navigation, route }) => {
+    const { t } = useLocalizer();
+    const showStock = useShowStock(route.params.eventId);
+    return (
+        <EventReportScreen title={t("reconciliation.stockCount")}>
+            {({ event, stockCounts }) =>
+                stockCounts.length === 0 ? (
+                    <EmptyState
+                        illustration="box"
+                        title={t("reconciliation.noStockTitle")}
+                        message={t("reconciliation.noStockMessage")}
+                        actionLabel={t("reconciliation.goToStock")}
+                        onAction={showStock}
+                    />
+                ) : (
+                    <StockCountForm
+                        eventId={event.id}
+                        stockCounts={stockCounts}
+                        onFinish={navigation.goBack}
+                    />
+                )
+            }
+        </EventReportScreen>
+    );
+};
+
+export default StockCountScreen;
