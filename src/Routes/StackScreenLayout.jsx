@@ -1,0 +1,17 @@
+import { useCallback } from "react";
+import OverlayHost from "../Components/OverlayHost";
+
+/** Gives a stack screen its sheets and dialogs, and stops the back swipe while one is open. */
+const StackScreenLayout = ({ navigation, children }) => {
+    const handleCoverChange = useCallback(
+        isCovered => {
+            if (navigation.canGoBack()) {
+                navigation.setOptions({ gestureEnabled: !isCovered });
+            }
+        },
+        [navigation],
+    );
+    return <OverlayHost onCoverChange={handleCoverChange}>{children}</OverlayHost>;
+};
+
+export default StackScreenLayout;
