@@ -13,7 +13,7 @@ import { STOCK_COMMANDS } from "./stockCommands";
 
 // A longer search: MODEL_SEED=2 MODEL_RUN_COUNT=300 npx jest test/model
 const SEED = Number(process.env.MODEL_SEED ?? 1);
-const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 60);
+const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 100);
 const MAX_COMMAND_COUNT = 200;
 
 const COMMANDS = [
