@@ -69,8 +69,6 @@ const useStyles = createThemedStyles(colors => ({
         minWidth: 0,
         minHeight: 46,
         padding: 0,
-        outlineWidth: 0,
-        outlineStyle: "solid",
         color: colors.onSurface,
         fontFamily: FONTS.regular.family,
         fontSize: 16,

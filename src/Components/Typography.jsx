@@ -1,3 +1,4 @@
+import clamp from "lodash/clamp";
 import mapValues from "lodash/mapValues";
 import { StyleSheet, Text } from "react-native";
 import getDisplayWidth from "string-width";
@@ -5,11 +6,6 @@ import { FONTS, MAX_FONT_SCALE, TEXT_VARIANTS } from "../Config/theme";
 import { createThemedStyles } from "../Hooks/useTheme";
 
 const JAPANESE_CHARACTER = /[\u3000-\u9fff\uf900-\ufaff\uff00-\uffef]/;
-
-const fitText = ({ text, fontSize, fitLength }) => {
-    const displayWidth = getDisplayWidth(text);
-    return displayWidth > fitLength && { fontSize: (fontSize * fitLength) / displayWidth };
-};
 
 /**
  * All text. `variant` is a key of TEXT_VARIANTS, `weight` of FONTS and `color` of the palette.
@@ -32,10 +28,10 @@ const Typography = ({
     const { fontSize, weight: defaultWeight } = TEXT_VARIANTS[variant];
     // Poppins has no Japanese glyphs, and fallback glyphs ignore the weight in a family name.
     const fontStyles = JAPANESE_CHARACTER.test(text) ? systemFontStyles : poppinsStyles;
+    const fittingScale = fitLength ? fitLength / getDisplayWidth(text) : Infinity;
     return (
         <Text
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            {...(fitLength && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+            maxFontSizeMultiplier={clamp(fittingScale, 1, MAX_FONT_SCALE)}
             {...textProps}
             style={[
                 variantStyles[variant],
@@ -43,7 +39,7 @@ const Typography = ({
                 colorStyles[color],
                 styles[align],
                 isStruck && styles.struck,
-                fitLength && fitText({ text, fontSize, fitLength }),
+                fittingScale < 1 && { fontSize: fontSize * fittingScale },
                 style,
             ]}
         >
