@@ -56,6 +56,5 @@ export const useCoverDataUri = coverId => {
         queryKey: [...COVERS_KEY, coverId],
         queryFn: () => getCoverDataUri(database, coverId),
         enabled: coverId !== null,
-        gcTime: Infinity,
     }).data;
 };

@@ -12,8 +12,9 @@ export const createQueryClient = () =>
     new QueryClient({
         defaultOptions: {
             // Only this app writes the database, so a result is fresh until a write says otherwise.
-            queries: { ...OFFLINE_OPTIONS, staleTime: Infinity, gcTime: 0 },
-            mutations: { ...OFFLINE_OPTIONS, gcTime: 0 },
+            queries: { ...OFFLINE_OPTIONS, staleTime: Infinity, gcTime: Infinity },
+            // A finished restore holds a whole backup in its variables.
+            mutations: { ...OFFLINE_OPTIONS, gcTime: 500 },
         },
     });
 
@@ -22,6 +23,10 @@ export const createQueryClient = () =>
  * write nothing and never paint a figure from before it. A failed refetch does not reject.
  */
 export const refreshRecords = queryClient => {
+    queryClient.removeQueries({
+        queryKey: RECORDS_KEY,
+        predicate: query => query.getObserversCount() === 0,
+    });
     queryClient.resetQueries({ queryKey: RECORDS_KEY, type: "inactive" });
     return queryClient.invalidateQueries({ queryKey: RECORDS_KEY, type: "active" });
 };
