@@ -1,11 +1,19 @@
+import identity from "lodash/identity";
 import { getAppState } from "../../src/Api/appState";
 import { restoreSnapshot } from "../../src/Api/backup";
 import { openDatabase } from "../../src/Database/db";
 import { renderCovers } from "./covers";
+import { applyExtremeValues } from "./extremeValues";
 import { buildSampleSnapshot } from "./snapshot";
+import { keepTwoProducts } from "./twoProducts";
 
-/** Fills a new database with the sample circle. A database is new until it has stored settings. */
-export const seedSampleCircle = async ({ sqlite, locale }) => {
+const VARIANTS = { extreme: applyExtremeValues, twoProducts: keepTwoProducts };
+
+/**
+ * Fills a new database with the sample circle, or with its variant when `variantName` is a key of
+ * VARIANTS. A database is new until it has stored settings.
+ */
+export const seedSampleCircle = async ({ sqlite, locale }, variantName) => {
     const database = await openDatabase(sqlite);
     const { settings } = await getAppState(database);
     if (settings === null) {
@@ -14,7 +22,8 @@ export const seedSampleCircle = async ({ sqlite, locale }) => {
             now: Date.now(),
             covers: await renderCovers(),
         });
-        await restoreSnapshot(database, { snapshot });
+        const applyVariant = VARIANTS[variantName] ?? identity;
+        await restoreSnapshot(database, { snapshot: applyVariant(snapshot) });
     }
     await database.close();
 };
