@@ -1,0 +1,69 @@
+import path from "node:path";
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../../build/screenshots");
+const IDLE_FRAME_COUNT = 6;
+/** Consecutive pictures of a scrolling page overlap by the rest of its height. */
+const SCROLL_STEP_RATIO = 0.9;
+
+/** Resolves after IDLE_FRAME_COUNT consecutive frames with no DOM change and no SQL statement. */
+const waitUntilIdle = page =>
+    page.evaluate(async requiredFrameCount => {
+        let idleFrameCount = 0;
+        const observer = new MutationObserver(() => (idleFrameCount = 0));
+        observer.observe(document.body, {
+            subtree: true,
+            childList: true,
+            attributes: true,
+            characterData: true,
+        });
+        while (idleFrameCount < requiredFrameCount) {
+            await new Promise(requestAnimationFrame);
+            idleFrameCount =
+                window.sqliteMonitor.pendingStatementCount > 0 ? 0 : idleFrameCount + 1;
+        }
+        observer.disconnect();
+    }, IDLE_FRAME_COUNT);
+
+/** Resolves to a handle of the uncovered view that scrolls vertically, or else of the body. */
+const findScrollView = page =>
+    page.evaluateHandle(
+        () =>
+            [...document.querySelectorAll("div")].findLast(
+                element =>
+                    element.scrollHeight > element.clientHeight &&
+                    getComputedStyle(element).overflowY === "auto" &&
+                    !element.closest("[aria-hidden=true]"),
+            ) ?? document.body,
+    );
+
+export const createCaptureFunctions = (page, variantName) => {
+    const captureScreen = async name => {
+        await waitUntilIdle(page);
+        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+    };
+
+    /** Captures the scrolling content from top to bottom as `name`, `name-2` and so on. */
+    const capturePages = async name => {
+        await waitUntilIdle(page);
+        const scrollView = await findScrollView(page);
+        const scrollToPage = pageIndex =>
+            scrollView.evaluate((element, heightCount) => {
+                element.scrollTop = element.clientHeight * heightCount;
+            }, pageIndex * SCROLL_STEP_RATIO);
+        const isAtEnd = () =>
+            scrollView.evaluate(
+                element => element.scrollTop + element.clientHeight >= element.scrollHeight - 1,
+            );
+
+        await scrollToPage(0);
+        await captureScreen(name);
+        for (let pageIndex = 1; !(await isAtEnd()); pageIndex++) {
+            await scrollToPage(pageIndex);
+            await captureScreen(`${name}-${pageIndex + 1}`);
+        }
+        await scrollToPage(0);
+        await waitUntilIdle(page);
+    };
+
+    return { captureScreen, capturePages };
+};

@@ -1,0 +1,37 @@
+import escapeRegExp from "lodash/escapeRegExp";
+
+const createPrefixPattern = prefix => new RegExp(`^${escapeRegExp(prefix)}`);
+
+/** Returns the user's actions. A `key` is a key of the locale files, and `values` fill it in. */
+export const createControls = (page, t) => {
+    /** The first control whose name starts with `prefix`, since a row's name has its details too. */
+    const findControl = (role, prefix) =>
+        page.getByRole(role, { name: createPrefixPattern(prefix) }).first();
+    const pressControl = (role, prefix) => findControl(role, prefix).click();
+    const pressButton = (key, values) => pressControl("button", t(key, values));
+
+    return {
+        findControl,
+        pressControl,
+        pressButton,
+        /** Presses a button named "<action>: <recordName>". */
+        pressRecordAction: (key, recordName) => pressControl("button", `${t(key)}: ${recordName}`),
+        pressKeypadKeys: async digits => {
+            for (const digit of digits) {
+                await page.getByRole("button", { name: digit, exact: true }).click();
+            }
+        },
+        chooseOption: key => pressControl("radio", t(key)),
+        toggleSwitch: key => pressControl("switch", t(key)),
+        fillField: (key, text) => findControl("textbox", t(key)).fill(text),
+        searchProducts: text => page.getByRole("searchbox").fill(text),
+        /** Closes the top sheet, or a dialog that has only a Close button. */
+        closeOverlay: () =>
+            page
+                .getByRole("dialog")
+                .getByRole("button", { name: t("common.close"), exact: true })
+                .click(),
+        waitForText: (key, values) =>
+            page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
+    };
+};
