@@ -5,6 +5,7 @@ import Typography from "../../Components/Typography";
 import { useDeleteEvent } from "../../Hooks/mutations";
 import { useEventUsage } from "../../Hooks/queries";
 import { useLocalizer } from "../../Hooks/useLocalizer";
+import CartDiscardNotice from "./CartDiscardNotice";
 
 const DeleteEventDialog = ({ event, onClose }) => {
     const { t } = useLocalizer();
@@ -38,6 +39,7 @@ const DeleteEventDialog = ({ event, onClose }) => {
             {deletedRecords.length > 0 && (
                 <Typography variant="label">{deletedRecords.join("\n")}</Typography>
             )}
+            {event.status === "open" && <CartDiscardNotice />}
         </DeleteDialog>
     );
 };
