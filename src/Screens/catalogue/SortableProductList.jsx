@@ -1,31 +1,17 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { layout } from "../../Components/layoutStyles";
 import Note from "../../Components/Note";
 import { SPACING } from "../../Config/theme";
-import { useReorderProducts } from "../../Hooks/mutations";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import SortableProductRow from "./SortableProductRow";
+import { useProductMoves } from "./useProductMoves";
 
 const SortableProductList = ({ products }) => {
     const { t } = useLocalizer();
     const scrollViewRef = useAnimatedRef();
-    const reorderProducts = useReorderProducts();
-    const [failureCount, setFailureCount] = useState(0);
-
-    const moveProduct = async ({ fromIndex, toIndex }) => {
-        if (toIndex === fromIndex || toIndex < 0 || toIndex >= products.length) {
-            return;
-        }
-        const productIds = products.map(product => product.id);
-        const [movedId] = productIds.splice(fromIndex, 1);
-        productIds.splice(toIndex, 0, movedId);
-        if (!(await reorderProducts.run(productIds))) {
-            setFailureCount(failureCount + 1);
-        }
-    };
+    const { moveProduct, failureCount } = useProductMoves(products);
 
     return (
         <Animated.ScrollView
@@ -45,13 +31,11 @@ const SortableProductList = ({ products }) => {
                 itemEntering={null}
                 itemExiting={null}
                 scrollableRef={scrollViewRef}
-                onDragEnd={moveProduct}
-                renderItem={({ item, index }) => (
+                onDragEnd={({ key, fromIndex, toIndex }) => moveProduct(key, toIndex - fromIndex)}
+                renderItem={({ item }) => (
                     <SortableProductRow
                         product={item}
-                        onMove={offset =>
-                            moveProduct({ fromIndex: index, toIndex: index + offset })
-                        }
+                        onMove={offset => moveProduct(item.id, offset)}
                     />
                 )}
             />

@@ -1,0 +1,101 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { archiveProduct, listProducts } from "../../../src/Api/products";
+import { flushUpdates, pressControl } from "../../helpers/app";
+import { createSingleProduct } from "../../helpers/factories";
+import {
+    createMonitoredDevice,
+    failNextStatement,
+    findAlert,
+    WRITE_FAILED_MESSAGE,
+} from "../events/helpers";
+import { launchCatalogue } from "./helpers";
+
+/** Shows Reorder for the products "A", "B" and "C", which follow an archived one. */
+const launchReorder = async () => {
+    const { services, database } = await createMonitoredDevice();
+    await archiveProduct(database, (await createSingleProduct(database)).id);
+    for (const name of ["A", "B", "C"]) {
+        await createSingleProduct(database, { name });
+    }
+    await launchCatalogue(services);
+    await pressControl("Reorder");
+    await screen.findAllByRole("listitem");
+    return { services, database };
+};
+
+const fireRowAction = (name, actionName) =>
+    fireEvent(screen.getByRole("listitem", { name }), "accessibilityAction", {
+        nativeEvent: { actionName },
+    });
+
+const listRowNames = () => screen.getAllByRole("listitem").map(row => row.props["aria-label"]);
+
+const listStoredNames = async database =>
+    (await listProducts(database))
+        .filter(product => !product.archived)
+        .map(product => product.name);
+
+const expectOrder = async (database, expectedNames) => {
+    await flushUpdates();
+    await waitFor(() => expect(listRowNames()).toEqual(expectedNames));
+    expect(await listStoredNames(database)).toEqual(expectedNames);
+};
+
+test.each([
+    ["moveDown", "A", ["B", "A", "C"]],
+    ["moveUp", "C", ["A", "C", "B"]],
+    ["moveUp", "A", ["A", "B", "C"]],
+    ["moveDown", "C", ["A", "B", "C"]],
+])("%s on %s gives %j", async (actionName, productName, expectedNames) => {
+    const { database } = await launchReorder();
+
+    fireRowAction(productName, actionName);
+
+    await expectOrder(database, expectedNames);
+});
+
+test("a dropped row is stored at its new index", async () => {
+    const { database } = await launchReorder();
+    const [, idA, idB, idC] = (await listProducts(database)).map(product => product.id);
+
+    fireEvent(screen.getByRole("listitem", { name: "C" }), "dragEnd", {
+        key: idC,
+        fromIndex: 2,
+        toIndex: 0,
+        keyToIndex: { [idC]: 0, [idA]: 1, [idB]: 2 },
+    });
+
+    await expectOrder(database, ["C", "A", "B"]);
+});
+
+test("a move made while the previous one is being saved is applied after it", async () => {
+    const { database } = await launchReorder();
+
+    fireRowAction("A", "moveDown");
+    fireRowAction("A", "moveDown");
+
+    await expectOrder(database, ["B", "C", "A"]);
+});
+
+test("moves that are still being saved survive Done", async () => {
+    const { database } = await launchReorder();
+
+    fireRowAction("C", "moveUp");
+    fireRowAction("C", "moveUp");
+    fireEvent.press(screen.getByRole("button", { name: "Done" }));
+    await flushUpdates();
+
+    await waitFor(async () => expect(await listStoredNames(database)).toEqual(["C", "A", "B"]));
+});
+
+test("a failed move shows a message and changes nothing, and the next one works", async () => {
+    const { services, database } = await launchReorder();
+    failNextStatement(services, "COMMIT");
+
+    fireRowAction("A", "moveDown");
+    await expectOrder(database, ["A", "B", "C"]);
+    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+
+    fireRowAction("C", "moveUp");
+    await expectOrder(database, ["A", "C", "B"]);
+});
