@@ -3,14 +3,28 @@ import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import Note from "../../Components/Note";
 import TileFace from "../../Components/TileFace";
-import { COVER_SIZE_PIXELS } from "../../Config/limits";
+import { COVER_SIZE_PIXELS, MAX_COVER_BYTES } from "../../Config/limits";
 import { RADII, SPACING } from "../../Config/theme";
+import { DomainError } from "../../Domain/DomainError";
+import { isCoverDataUri } from "../../Domain/products";
 import { useCoverDataUri } from "../../Hooks/queries";
 import { useAction } from "../../Hooks/useAction";
 import { useLayout } from "../../Hooks/useLayout";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { useServices } from "../../Hooks/useServices";
 import { createThemedStyles } from "../../Hooks/useTheme";
+
+/** Resolves to a data URI that can be stored as a cover, or to null when cancelled. */
+const pickCover = async imagePicker => {
+    const dataUri = await imagePicker.pickImage({ maxSize: COVER_SIZE_PIXELS });
+    if (dataUri !== null && !isCoverDataUri(dataUri)) {
+        throw new DomainError(
+            "IMAGE_UNUSABLE",
+            `pickCover: dataUri has ${dataUri.length} bytes, expected an image of at most ${MAX_COVER_BYTES}`,
+        );
+    }
+    return dataUri;
+};
 
 /** `value` is undefined to keep the stored cover, null to remove it, or a new data URI. */
 const CoverCard = ({ name, color, storedCoverId, value, onChange }) => {
@@ -19,10 +33,7 @@ const CoverCard = ({ name, color, storedCoverId, value, onChange }) => {
     const { isNarrow } = useLayout();
     const { imagePicker } = useServices();
     const storedCoverUri = useCoverDataUri(storedCoverId);
-    const pickImage = useAction({
-        mutationFn: options => imagePicker.pickImage(options),
-        fallbackErrorCode: "IMAGE_UNUSABLE",
-    });
+    const pickImage = useAction({ mutationFn: pickCover, fallbackErrorCode: "IMAGE_UNUSABLE" });
     const hasCover = value === undefined ? storedCoverId !== null : value !== null;
 
     const handlePicked = dataUri => {
@@ -50,7 +61,7 @@ const CoverCard = ({ name, color, storedCoverId, value, onChange }) => {
                     icon={isNarrow ? undefined : "image-outline"}
                     label={t(hasCover ? "catalogue.changeCover" : "catalogue.chooseCover")}
                     isBusy={pickImage.isPending}
-                    onPress={() => pickImage.run({ maxSize: COVER_SIZE_PIXELS }, handlePicked)}
+                    onPress={() => pickImage.run(imagePicker, handlePicked)}
                 />
                 {hasCover && (
                     <Button
