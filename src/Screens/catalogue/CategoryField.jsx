@@ -25,7 +25,7 @@ const CategoryField = ({ categories, ...field }) => {
 
     return (
         <Field isOptional label={t("catalogue.category")} error={error}>
-            <View style={layout.wrap}>
+            <View role="radiogroup" aria-label={t("catalogue.category")} style={layout.wrap}>
                 {options.map(category => {
                     const isSelected = !isTyping && category === value;
                     return (

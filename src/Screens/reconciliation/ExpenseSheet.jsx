@@ -60,7 +60,11 @@ const ExpenseSheet = ({ eventId, expense, onClose }) => {
             }
         >
             <Field label={t("reconciliation.expenseCategory")}>
-                <View role="radiogroup" style={layout.wrap}>
+                <View
+                    role="radiogroup"
+                    aria-label={t("reconciliation.expenseCategory")}
+                    style={layout.wrap}
+                >
                     {EXPENSE_CATEGORIES.map(category => (
                         <Chip
                             key={category}
