@@ -12,6 +12,9 @@ const RESULT_COUNT = 3;
 
 const describeResult = ({ soldCount, stockedCount, sellOutSale }, t) => {
     const counts = { sold: formatCount(soldCount), stocked: formatCount(stockedCount) };
+    if (stockedCount === 0) {
+        return t("stock.pastSoldOnly", counts);
+    }
     return sellOutSale
         ? t("stock.pastSellOut", { ...counts, time: formatLocalTime(sellOutSale) })
         : t("stock.pastResult", counts);

@@ -18,6 +18,7 @@ export default {
     skip: "Skip",
     pastResult: ": {{sold}} of {{stocked}}",
     pastSellOut: ": {{sold}} of {{stocked}}, sold out {{time}}",
+    pastSoldOnly: ": {{sold}} sold",
     noPastResults: "No results from other events yet.",
     addStock: "Add stock",
     quantity: "Quantity",

@@ -18,6 +18,7 @@ export default {
     skip: "スキップ",
     pastResult: "：{{stocked}}部中{{sold}}部",
     pastSellOut: "：{{stocked}}部中{{sold}}部、{{time}}完売",
+    pastSoldOnly: "：{{sold}}部頒布",
     noPastResults: "ほかのイベントでの実績はまだありません。",
     addStock: "追加",
     quantity: "数量",

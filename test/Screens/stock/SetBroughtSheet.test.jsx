@@ -1,0 +1,196 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { closeEvent } from "../../../src/Api/events";
+import { listRecords } from "../../../src/Api/records";
+import { RECORD_TYPES } from "../../../src/Api/recordTypes";
+import { setBroughtCount } from "../../../src/Api/stock";
+import { createTestDevice, flushUpdates, pressControl } from "../../helpers/app";
+import { setCurrentTime, setDeviceUtcOffset } from "../../helpers/clock";
+import {
+    createCompletedSale,
+    createOpenEvent,
+    createPlannedEvent,
+    createSetProduct,
+    createSingleProduct,
+    createStockedEvent,
+} from "../../helpers/factories";
+import {
+    createMonitoredDevice,
+    failNextStatement,
+    findAlert,
+    findHeading,
+    WRITE_FAILED_MESSAGE,
+} from "../events/helpers";
+import { findStockRow, launchStock, listRowNames } from "./helpers";
+
+const launchSetBrought = async services => {
+    await launchStock(services);
+    await pressControl("Set brought: Vol.3");
+};
+
+const pressKeys = async (...keys) => {
+    for (const key of keys) {
+        await pressControl(key);
+    }
+};
+
+const listMovements = database => listRecords(database, RECORD_TYPES.stockMovements);
+
+describe("one product", () => {
+    test("the typed number replaces the brought count, in a closed event too", async () => {
+        const { services, database } = await createTestDevice();
+        const { event } = await createStockedEvent({ database, broughtCount: 7 });
+        await closeEvent(database, event.id);
+        await launchSetBrought(services);
+
+        await pressKeys("1", "00", "Delete last digit", "5");
+        await pressControl("Save");
+
+        expect(await findStockRow("Vol.3")).toHaveAccessibleName(
+            "Vol.3, Brought 105, Added 0, Sold 0, Remaining 105",
+        );
+    });
+
+    test("the stored count is shown, and Save waits for a key", async () => {
+        const { services, database } = await createTestDevice();
+        await createStockedEvent({ database, broughtCount: 7 });
+
+        await launchSetBrought(services);
+
+        expect(screen.getByRole("status")).toHaveAccessibleName("Brought 7");
+        expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+    });
+
+    test("closing the sheet with a typed number asks first", async () => {
+        const { services, database } = await createTestDevice();
+        await createStockedEvent({ database });
+        await launchSetBrought(services);
+        await pressKeys("5");
+
+        await pressControl("Close");
+
+        expect(await findHeading("Discard your changes?")).toBeOnTheScreen();
+    });
+});
+
+describe("Save and next", () => {
+    /** The catalogue is "Vol.3", a set and "Postcard", all without stock. */
+    const launchFirstProduct = async () => {
+        const { services, database } = await createMonitoredDevice();
+        await createPlannedEvent(database);
+        const product = await createSingleProduct(database);
+        await createSetProduct(database, { components: [{ product }] });
+        await createSingleProduct(database, { name: "Postcard" });
+        await launchSetBrought(services);
+        return { services, database, product };
+    };
+
+    const waitForPostcard = () => screen.findByLabelText(/^Postcard, /);
+
+    test("it walks through the single products, each from an empty keypad", async () => {
+        await launchFirstProduct();
+
+        await pressKeys("2", "0");
+        await pressControl("Save and next");
+        await waitForPostcard();
+        await pressKeys("5");
+        await pressControl("Save");
+
+        expect(await findStockRow("Vol.3")).toHaveAccessibleName(/Brought 20,/);
+        expect(await findStockRow("Postcard")).toHaveAccessibleName(/Brought 5,/);
+    });
+
+    test("Skip stores nothing, and the last product has no next", async () => {
+        const { database } = await launchFirstProduct();
+
+        await pressControl("Skip");
+
+        expect(await listRowNames()).toEqual(["Postcard"]);
+        expect(screen.queryByRole("button", { name: "Save and next" })).not.toBeOnTheScreen();
+        expect(await listMovements(database)).toEqual([]);
+    });
+
+    test("a double tap stores one movement", async () => {
+        const { database, product } = await launchFirstProduct();
+        await pressKeys("7");
+        const nextButton = screen.getByRole("button", { name: "Save and next" });
+
+        await act(async () => {
+            fireEvent.press(nextButton);
+            fireEvent.press(nextButton);
+        });
+        await flushUpdates();
+
+        await waitForPostcard();
+        expect(await listMovements(database)).toMatchObject([
+            { productId: product.id, quantity: 7 },
+        ]);
+    });
+
+    test("a failed save stays on the product and keeps the number", async () => {
+        const { services, database } = await launchFirstProduct();
+        await pressKeys("7");
+        failNextStatement(services, "COMMIT");
+
+        await pressControl("Save and next");
+
+        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+        expect(await listRowNames()).toEqual(["Vol.3"]);
+        expect(screen.getByRole("status")).toHaveAccessibleName("Brought 7");
+        expect(await listMovements(database)).toEqual([]);
+    });
+});
+
+describe("past results", () => {
+    /** Creates an event whose one sale is at 12:40. Without `broughtCount` it has no stock. */
+    const createPastEvent = async (database, { product, broughtCount, soldCount, ...fields }) => {
+        const event = await createOpenEvent(database, fields);
+        if (broughtCount !== undefined) {
+            const stockKey = { eventId: event.id, productId: product.id };
+            await setBroughtCount(database, { ...stockKey, quantity: broughtCount });
+        }
+        const clockSpies = [setCurrentTime(`${event.date}T12:40+09:00`), setDeviceUtcOffset(540)];
+        await createCompletedSale(database, { event, product, quantity: soldCount });
+        clockSpies.forEach(spy => spy.mockRestore());
+    };
+
+    const launchAfterEvents = async pastEvents => {
+        const { services, database } = await createTestDevice();
+        const product = await createSingleProduct(database);
+        for (const pastEvent of pastEvents) {
+            await createPastEvent(database, { product, ...pastEvent });
+        }
+        const { id: eventId } = await createOpenEvent(database);
+        await setBroughtCount(database, { eventId, productId: product.id, quantity: 9 });
+        await launchSetBrought(services);
+    };
+
+    const listResults = async () =>
+        (await screen.findAllByLabelText(/ Fair: /)).map(result => result.props["aria-label"]);
+
+    test("the last three other events are listed, with the sell-out time", async () => {
+        await launchAfterEvents([
+            { name: "January Fair", date: "2027-01-10", broughtCount: 10, soldCount: 1 },
+            { name: "March Fair", date: "2027-03-14", broughtCount: 10, soldCount: 4 },
+            { name: "May Fair", date: "2027-05-05", broughtCount: 20, soldCount: 20 },
+            { name: "June Fair", date: "2027-06-20", broughtCount: 30, soldCount: 12 },
+        ]);
+
+        expect(await listResults()).toEqual([
+            "June Fair: 12 of 30",
+            "May Fair: 20 of 20, sold out 12:40",
+            "March Fair: 4 of 10",
+        ]);
+    });
+
+    test("an event where no stock was entered shows only the sold count", async () => {
+        await launchAfterEvents([{ name: "May Fair", date: "2027-05-05", soldCount: 6 }]);
+
+        expect(await listResults()).toEqual(["May Fair: 6 sold"]);
+    });
+
+    test("a product's first event says that there are no results yet", async () => {
+        await launchAfterEvents([]);
+
+        expect(await screen.findByText("No results from other events yet.")).toBeOnTheScreen();
+    });
+});
