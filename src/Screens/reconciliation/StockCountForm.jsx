@@ -2,11 +2,16 @@ import FormBody from "../../Components/FormBody";
 import ListCardItem from "../../Components/ListCardItem";
 import ListPage from "../../Components/ListPage";
 import Note from "../../Components/Note";
+import { parseInteger } from "../../Domain/parsing";
 import { stockEntriesSchema } from "../../Domain/stockMovements";
 import { useAdjustStockToCount, useSaveStockCounts } from "../../Hooks/mutations";
 import { useForm } from "../../Hooks/useForm";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import StockCountRow from "./StockCountRow";
+
+/** `countedQuantity` is the stored count, or null when the product is not counted. */
+const matchesStoredCount = (text, countedQuantity) =>
+    countedQuantity === null ? text === "" : parseInteger(text) === countedQuantity;
 
 const StockCountForm = ({ eventId, stockCounts, onFinish }) => {
     const { t } = useLocalizer();
@@ -23,6 +28,10 @@ const StockCountForm = ({ eventId, stockCounts, onFinish }) => {
         onSave: (input, finish) => saveStockCounts.run({ ...input, eventId }, finish),
         onFinish,
     });
+    // "Adjust to match" stores a count while the form is open, which outdates its initial values.
+    const isDirty = form.values.entries.some(
+        ({ quantity }, index) => !matchesStoredCount(quantity, stockCounts[index].countedQuantity),
+    );
 
     const renderRow = ({ product, remainingCount }, index) => (
         <ListCardItem index={index} count={stockCounts.length}>
@@ -43,7 +52,7 @@ const StockCountForm = ({ eventId, stockCounts, onFinish }) => {
     );
 
     return (
-        <FormBody form={form} submitLabel={t("reconciliation.saveCount")}>
+        <FormBody form={{ ...form, isDirty }} submitLabel={t("reconciliation.saveCount")}>
             <ListPage
                 items={stockCounts}
                 getKey={entry => entry.product.id}
