@@ -5,7 +5,6 @@ import SearchBox from "../../Components/SearchBox";
 import { SPACING } from "../../Config/theme";
 import { listCategories } from "../../Domain/products";
 import { matchesSearchText } from "../../Domain/search";
-import { isBrought, isPartlyStocked } from "../../Domain/stockLevels";
 import { useLayout } from "../../Hooks/useLayout";
 import Cart from "./cart/Cart";
 import FilterChips from "./FilterChips";
@@ -17,9 +16,10 @@ const RegisterBody = ({ event, stockLevels, searchText, onSearch }) => {
     const [chosenCategory, setChosenCategory] = useState(null);
 
     const activeLevels = stockLevels.filter(level => !level.product.archived);
-    const hasBroughtFilter = isPartlyStocked(activeLevels);
-    const offeredLevels =
-        hasBroughtFilter && event.broughtFilterOn ? activeLevels.filter(isBrought) : activeLevels;
+    // Unlike in Stock, a sale does not count as brought: it would move the tiles while selling.
+    const broughtLevels = activeLevels.filter(level => level.hasMovements);
+    const hasBroughtFilter = broughtLevels.length > 0 && broughtLevels.length < activeLevels.length;
+    const offeredLevels = hasBroughtFilter && event.broughtFilterOn ? broughtLevels : activeLevels;
     const categories = listCategories(offeredLevels.map(level => level.product));
     const category = categories.includes(chosenCategory) ? chosenCategory : null;
     // A search covers the whole catalogue, since it replaces the chips.
