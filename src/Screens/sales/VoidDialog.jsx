@@ -1,4 +1,6 @@
+import { useState } from "react";
 import Dialog from "../../Components/Dialog";
+import DiscardDialog from "../../Components/DiscardDialog";
 import Notice from "../../Components/Notice";
 import TextField from "../../Components/TextField";
 import { voidSchema } from "../../Domain/sales";
@@ -9,6 +11,7 @@ import { useLocalizer } from "../../Hooks/useLocalizer";
 const VoidDialog = ({ sale, onClose }) => {
     const { t, formatAmount } = useLocalizer();
     const voidSale = useVoidSale();
+    const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
     const form = useForm({
         schema: voidSchema,
         initialValues: { reason: "" },
@@ -16,20 +19,25 @@ const VoidDialog = ({ sale, onClose }) => {
         onFinish: onClose,
     });
     return (
-        <Dialog
-            isDestructive
-            title={t("sales.voidTitle")}
-            message={t("sales.voidMessage", { total: formatAmount(sale.total) })}
-            confirmLabel={t("sales.voidConfirm")}
-            isBusy={form.isSubmitting}
-            onConfirm={form.submit}
-            onClose={onClose}
-        >
-            {sale.event.status === "closed" && (
-                <Notice icon="lock-outline" message={t("sales.voidClosedEvent")} />
+        <>
+            <Dialog
+                isDestructive
+                title={t("sales.voidTitle")}
+                message={t("sales.voidMessage", { total: formatAmount(sale.total) })}
+                confirmLabel={t("sales.voidConfirm")}
+                isBusy={form.isSubmitting}
+                onConfirm={form.submit}
+                onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+            >
+                {sale.event.status === "closed" && (
+                    <Notice icon="lock-outline" message={t("sales.voidClosedEvent")} />
+                )}
+                <TextField isOptional label={t("common.reason")} {...form.getField("reason")} />
+            </Dialog>
+            {isConfirmingDiscard && (
+                <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
             )}
-            <TextField isOptional label={t("common.reason")} {...form.getField("reason")} />
-        </Dialog>
+        </>
     );
 };
 

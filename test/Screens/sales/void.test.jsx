@@ -1,0 +1,124 @@
+import { screen } from "@testing-library/react-native";
+import { closeEvent } from "../../../src/Api/events";
+import { fillField } from "../../helpers/app";
+import { createCompletedSale } from "../../helpers/factories";
+import { getTile, pressButtons } from "../register/support/controls";
+import { createSellingDevice, renderRegister } from "../register/support/launch";
+import { listSaleRowLabels, listStoredSales, openSaleDetail } from "../register/support/sales";
+import { WRITE_FAILURES } from "../register/support/writeFailures";
+
+const createDeviceWithSale = async () => {
+    const device = await createSellingDevice();
+    const { database, event, book } = device;
+    await createCompletedSale(database, { event, product: book, quantity: 3 });
+    return device;
+};
+
+const openVoidDialog = async () => {
+    const device = await createDeviceWithSale();
+    await renderRegister(device.services);
+    await openSaleDetail();
+    await pressButtons("Void");
+    return device;
+};
+
+test("a voided sale returns its stock and stays listed, struck through", async () => {
+    await openVoidDialog();
+
+    await pressButtons("Void sale", "Back");
+
+    expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 10 left");
+    expect(listSaleRowLabels()).toEqual(["Vol.3 × 3, ¥1,500, Voided"]);
+    expect(screen.getByText("Vol.3 × 3")).toHaveStyle({ textDecorationLine: "line-through" });
+});
+
+test("a voided sale shows its reason and offers no further action", async () => {
+    await openVoidDialog();
+
+    await fillField("Reason", " Wrong item ");
+    await pressButtons("Void sale");
+
+    expect(screen.getByText("Wrong item")).toBeOnTheScreen();
+    expect(screen.getByRole("button")).toHaveAccessibleName("Back");
+});
+
+test("Cancel leaves the sale completed", async () => {
+    const { database } = await openVoidDialog();
+
+    await pressButtons("Cancel");
+
+    expect(screen.getByText("Completed")).toBeOnTheScreen();
+    expect(await listStoredSales(database)).toMatchObject([{ status: "completed" }]);
+});
+
+describe("Cancel with a typed reason asks first", () => {
+    test("and Keep editing keeps the reason", async () => {
+        const { database } = await openVoidDialog();
+        await fillField("Reason", "Wrong item");
+
+        await pressButtons("Cancel", "Keep editing", "Void sale");
+
+        expect(await listStoredSales(database)).toMatchObject([{ voidReason: "Wrong item" }]);
+    });
+
+    test("and Discard leaves the sale completed", async () => {
+        await openVoidDialog();
+        await fillField("Reason", "Wrong item");
+
+        await pressButtons("Cancel", "Discard");
+
+        expect(screen.getByText("Completed")).toBeOnTheScreen();
+    });
+});
+
+test("a reason of 201 characters gets a message and voids nothing", async () => {
+    const { database } = await openVoidDialog();
+
+    await fillField("Reason", "あ".repeat(201));
+    await pressButtons("Void sale");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Use 200 characters or fewer.");
+    expect(await listStoredSales(database)).toMatchObject([{ status: "completed" }]);
+});
+
+test("a closed event allows a void after a warning", async () => {
+    const { services, database, event } = await createDeviceWithSale();
+    await closeEvent(database, event.id);
+    await renderRegister(services);
+    await pressButtons("Sales");
+    await openSaleDetail();
+    await pressButtons("Void");
+    expect(screen.getByText(/^This event is closed/)).toBeOnTheScreen();
+
+    await pressButtons("Void sale", "Back");
+
+    expect(listSaleRowLabels()).toEqual(["Vol.3 × 3, ¥1,500, Voided"]);
+});
+
+describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expectedMessage }) => {
+    const failVoid = async () => {
+        const device = await openVoidDialog();
+        await fillField("Reason", "Wrong item");
+        device.services.sqlite.failOnce(sql => sql.startsWith("UPDATE sales"), sqliteMessage);
+        await pressButtons("Void sale");
+        return device;
+    };
+
+    test("a failed void is reported and changes nothing", async () => {
+        const { services, database } = await failVoid();
+
+        expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
+        expect(services.soundPlayer.playSound.mock.calls).toEqual([["error"]]);
+        expect(await listStoredSales(database)).toMatchObject([{ status: "completed" }]);
+    });
+
+    test("the next void saves the reason typed before the failure", async () => {
+        const { database } = await failVoid();
+
+        await pressButtons("Void sale");
+
+        expect(await listStoredSales(database)).toMatchObject([
+            { status: "voided", voidReason: "Wrong item" },
+        ]);
+    });
+});
