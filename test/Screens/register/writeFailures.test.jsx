@@ -1,0 +1,51 @@
+import { screen } from "@testing-library/react-native";
+import { createCashPayment, fillCart } from "../../helpers/factories";
+import { dumpTables } from "../../helpers/queries";
+import { getCartSummary, getChangeField, pressButtons, tapTiles } from "./support/controls";
+import { createSellingDevice, renderRegister } from "./support/launch";
+import { listStoredSales } from "./support/sales";
+import { WRITE_FAILURES } from "./support/writeFailures";
+
+describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expectedMessage }) => {
+    const launchWithFault = async isTarget => {
+        const { services, database, book } = await createSellingDevice();
+        await fillCart(database, { product: book, payment: createCashPayment(2000) });
+        await renderRegister(services);
+        services.sqlite.failOnce(isTarget, sqliteMessage);
+        return { services, database, initialTables: await dumpTables(database) };
+    };
+
+    const isCartUpdate = sql => sql.startsWith("UPDATE app_state");
+    const isCommit = sql => sql === "COMMIT";
+
+    test.each([
+        { actionName: "tile tap", isTarget: isCartUpdate, action: () => tapTiles("Postcard") },
+        { actionName: "Complete", isTarget: isCommit, action: () => pressButtons("Complete") },
+    ])("a failed $actionName is reported and changes nothing", async ({ isTarget, action }) => {
+        const { services, database, initialTables } = await launchWithFault(isTarget);
+
+        await action();
+
+        expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
+        expect(services.soundPlayer.playSound.mock.calls).toEqual([["error"]]);
+        expect(getCartSummary()).toHaveAccessibleName("Cart, 1 item, Vol.3 × 1");
+        expect(getChangeField()).toHaveAccessibleName("Change ¥1,500");
+        expect(await dumpTables(database)).toEqual(initialTables);
+    });
+
+    test("the tile tap after a failed one adds one", async () => {
+        await launchWithFault(isCartUpdate);
+
+        await tapTiles("Postcard", "Postcard");
+
+        expect(getCartSummary()).toHaveAccessibleName("Cart, 2 items, Vol.3 × 1, Postcard × 1");
+    });
+
+    test("the Complete after a failed one saves one sale", async () => {
+        const { database } = await launchWithFault(isCommit);
+
+        await pressButtons("Complete", "Complete");
+
+        expect(await listStoredSales(database)).toMatchObject([{ total: 500, received: 2000 }]);
+    });
+});

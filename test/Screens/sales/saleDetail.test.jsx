@@ -1,0 +1,92 @@
+import { screen } from "@testing-library/react-native";
+import { CASHLESS_PAYMENT } from "../../../src/Domain/payment";
+import { pressControl } from "../../helpers/app";
+import { setCurrentTime } from "../../helpers/clock";
+import { createCashPayment, createCompletedSale } from "../../helpers/factories";
+import { pressButtons, sellProducts } from "../register/support/controls";
+import { createSellingDevice, launchRegister, renderRegister } from "../register/support/launch";
+import { listSaleRowLabels, listStoredSales, openSaleDetail } from "../register/support/sales";
+
+afterEach(() => jest.restoreAllMocks());
+
+test("Sale detail shows the time, lines, total, received amount and change", async () => {
+    const { services, database, event, book, postcard } = await createSellingDevice();
+    const clock = setCurrentTime("2027-08-15T13:05:00");
+    await createCompletedSale(database, {
+        event,
+        lines: [
+            { product: book, quantity: 3 },
+            { product: postcard, isFree: true },
+        ],
+        payment: createCashPayment(5000),
+    });
+    clock.mockRestore();
+    await renderRegister(services);
+
+    await openSaleDetail();
+
+    expect(screen.getAllByRole("text").map(text => text.props.children)).toEqual([
+        "Completed",
+        "¥1,500",
+        "Summer Fair · Aug 15, 2027 · 13:05",
+        "Vol.3",
+        "¥500 × 3",
+        "¥1,500",
+        "Postcard",
+        "Free copy × 1",
+        "¥0",
+        "Total",
+        "¥1,500",
+        "Received",
+        "¥5,000",
+        "Change",
+        "¥3,500",
+        "Void",
+        "Fix sale",
+    ]);
+});
+
+test("a failed read shows Retry, which loads the sale", async () => {
+    const { services } = await launchRegister();
+    await sellProducts("Vol.3");
+    services.sqlite.failOnce(sql => sql.includes("FROM sales"));
+    await openSaleDetail();
+
+    await pressButtons("Retry");
+
+    expect(screen.getByText("¥500 × 1")).toBeOnTheScreen();
+});
+
+describe("the payment method", () => {
+    test("is absent for a circle that takes only cash", async () => {
+        await launchRegister();
+        await sellProducts("Vol.3");
+
+        await openSaleDetail();
+
+        expect(screen.queryByText("Payment method")).toBeNull();
+    });
+
+    test("can be corrected to cashless", async () => {
+        await launchRegister({ settings: { cashlessOn: true } });
+        await sellProducts("Vol.3");
+        await openSaleDetail();
+
+        await pressControl("Cashless", "radio");
+        await pressButtons("Back");
+
+        expect(listSaleRowLabels()).toEqual(["Vol.3 × 1, ¥500, Cashless"]);
+    });
+
+    test("can be corrected to cash after the setting is turned off", async () => {
+        const { services, database, event, book } = await createSellingDevice();
+        await createCompletedSale(database, { event, product: book, payment: CASHLESS_PAYMENT });
+        await renderRegister(services);
+        await openSaleDetail();
+
+        await pressControl("Cash", "radio");
+
+        expect(screen.getByRole("radio", { name: "Cash" })).toBeChecked();
+        expect(await listStoredSales(database)).toMatchObject([{ paymentMethod: "cash" }]);
+    });
+});
