@@ -4,9 +4,11 @@ import { layOutBarChart } from "./barChart";
 import { REPORT_CSS } from "./htmlStyles";
 
 const COLORS = PALETTES.light;
-const CHART_SIZE = { width: 680, height: 170 };
+const CHART_SIZE = { width: 420, height: 190 };
 /** A section of up to this many rows stays on one page. */
 const MAX_UNBROKEN_ROW_COUNT = 12;
+/** An unbroken section of up to this many columns takes half the page width. */
+const MAX_HALF_WIDTH_COLUMN_COUNT = 3;
 
 const renderEach = (items, renderItem) => items.map(renderItem).join("");
 
@@ -44,18 +46,34 @@ const renderCells = ({ cells: [name, ...figures], note }) =>
 const renderTableHead = columns =>
     `<thead><tr>${renderEach(columns, column => `<th>${escapeHtml(column)}</th>`)}</tr></thead>`;
 
-const renderSection = ({ title, bars, columns, rows, totalRow }, formatAxisValue) => `
-<section class="${rows.length <= MAX_UNBROKEN_ROW_COUNT ? "unbroken" : ""}">
-<h2>${escapeHtml(title)}</h2>
-${bars ? renderChart(bars, formatAxisValue) : ""}
-<table>
+const renderTable = ({ columns, rows, totalRow }) => `<table>
 ${columns ? renderTableHead(columns) : ""}
 <tbody>
 ${renderEach(rows, row => `<tr>${renderCells(row)}</tr>\n`)}
 ${totalRow ? `<tr class="total">${renderCells(totalRow)}</tr>` : ""}
 </tbody>
-</table>
-</section>`;
+</table>`;
+
+const getSectionClassName = ({ bars, rows }) => {
+    if (bars) {
+        return "unbroken chart";
+    }
+    if (rows.length > MAX_UNBROKEN_ROW_COUNT) {
+        return "";
+    }
+    return rows[0]?.cells.length <= MAX_HALF_WIDTH_COLUMN_COUNT
+        ? "unbroken half-width"
+        : "unbroken";
+};
+
+const renderSection = (
+    section,
+    formatAxisValue,
+) => `<section class="${getSectionClassName(section)}">
+<h2>${escapeHtml(section.title)}</h2>
+<div>${section.bars ? renderChart(section.bars, formatAxisValue) : ""}${renderTable(section)}</div>
+</section>
+`;
 
 /** Lays out a sales document as the self-contained A4 page from which the PDF is printed. */
 export const renderHtml = ({
@@ -75,7 +93,7 @@ export const renderHtml = ({
 <body>
 <header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p></header>
 <div class="figures">${renderEach(figures, renderFigure)}</div>
-${renderEach(sections, section => renderSection(section, formatAxisValue))}
+<main>${renderEach(sections, section => renderSection(section, formatAxisValue))}</main>
 </body>
 </html>
 `;

@@ -2,9 +2,20 @@ import { PALETTES } from "../Config/theme";
 
 const { primary, gradientStart, border, onSurface, onSurfaceVariant } = PALETTES.light;
 
-/** Borders instead of backgrounds, which a phone's print engine may drop. System fonts only. */
+/**
+ * Borders instead of backgrounds, which a phone's print engine may drop. System fonts only.
+ * Half-width sections are inline blocks on a justified line, since a line never spans two pages.
+ */
 export const REPORT_CSS = `
-@page { size: A4; margin: 14mm; }
+@page {
+    size: A4;
+    margin: 14mm;
+    @bottom-center {
+        content: counter(page) " / " counter(pages);
+        color: ${onSurfaceVariant};
+        font: 8.5pt sans-serif;
+    }
+}
 body {
     margin: 0;
     color: ${onSurface};
@@ -29,10 +40,15 @@ small { display: block; color: ${onSurfaceVariant}; font-size: 8.5pt; font-weigh
 .figure:first-child { padding-left: 0; border-left: none; }
 .figure:first-child strong { color: ${gradientStart}; font-size: 22pt; }
 .unbroken, tr, svg { page-break-inside: avoid; }
-svg { display: block; max-width: 100%; margin: 8pt auto 0; }
+main { text-align: justify; text-align-last: justify; orphans: 1; widows: 1; }
+section { text-align: left; text-align-last: auto; }
+.half-width { display: inline-block; width: 47%; vertical-align: top; }
+.chart div { display: flex; align-items: flex-start; }
+.chart svg { flex: none; max-width: 62%; margin: 6pt 20pt 0 0; }
 table { width: 100%; border-collapse: collapse; }
 th, td {
-    padding: 3.5pt 0 3.5pt 18pt;
+    min-width: 36pt;
+    padding: 3pt 0 3pt 16pt;
     border-bottom: 0.75pt solid ${border};
     text-align: right;
     vertical-align: top;
@@ -46,5 +62,6 @@ th:first-child, td:first-child {
     white-space: pre-wrap;
     word-break: break-word;
 }
+.total { page-break-before: avoid; }
 .total td { border-top: 1.5pt solid ${onSurface}; border-bottom: none; font-weight: bold; }
 `;

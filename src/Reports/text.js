@@ -1,6 +1,6 @@
 import sum from "lodash/sum";
 import unzip from "lodash/unzip";
-import getDisplayWidth from "string-width";
+import getStringWidth from "string-width";
 import { createRow } from "./salesSections";
 
 // Widths are display columns, in which a full-width character counts as 2.
@@ -8,8 +8,17 @@ const LINE_WIDTH = 64;
 const MIN_NAME_WIDTH = 20;
 const COLUMN_GAP = 2;
 
+/** An accent, a voicing mark, a variation selector, a skin tone, or the next part of an emoji. */
+const CHARACTER_EXTENSION =
+    "[\\u0300-\\u036f\\u3099\\u309a\\uff9e\\uff9f\\ufe0f\\u{1f3fb}-\\u{1f3ff}]|\\u200d.";
 /** A run of ASCII is kept whole where it fits; any other character may start a new line. */
-const WRAP_UNIT = new RegExp(`[!-~]{1,${MIN_NAME_WIDTH - 1}} ?|.`, "gu");
+const WRAP_UNIT = new RegExp(
+    `(?:[!-~]{1,${MIN_NAME_WIDTH - 1}} ?|.)(?:${CHARACTER_EXTENSION})*`,
+    "gu",
+);
+
+// string-width counts a decomposed voicing mark, as in text copied from a macOS file name, as 2.
+const getDisplayWidth = text => getStringWidth(text.normalize("NFC"));
 
 const createPadding = (text, width) => " ".repeat(Math.max(0, width - getDisplayWidth(text)));
 
