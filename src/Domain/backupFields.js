@@ -29,11 +29,8 @@ const createTextRule = maxLength => ({
         (value.length <= maxLength || countCodePoints(value) <= maxLength),
 });
 const addDefault = (rule, defaultValue) => ({ ...rule, getDefault: () => defaultValue });
-const allowNull = ({ isValid }) =>
-    addDefault(
-        createRule(value => value === null || isValid(value)),
-        null,
-    );
+const allowNull = rule =>
+    addDefault({ ...rule, isValid: value => value === null || rule.isValid(value) }, null);
 
 const ID = createPatternRule(ID_PATTERN);
 const BOOLEAN = createEnumRule([true, false]);
@@ -66,7 +63,8 @@ export const BACKUP_FIELDS = {
         price: PRICE,
         category: allowNull(createTextRule(MAX_LENGTH.category)),
         color: createPatternRule(HEX_COLOR_PATTERN),
-        sortOrder: createSignedRule(RANGES.amount),
+        // A new product takes the highest sortOrder + 1, which could exceed any upper limit.
+        sortOrder: createRule(Number.isInteger),
         lowThreshold: addDefault(STOCK_QUANTITY, DEFAULT_SETTINGS.defaultLowThreshold),
         archived: BOOLEAN,
         createdAt: TIMESTAMP,

@@ -1,6 +1,8 @@
 import attempt from "lodash/attempt";
 import isError from "lodash/isError";
 import memoize from "lodash/memoize";
+import pick from "lodash/pick";
+import { DEFAULT_SETTINGS } from "../Config/defaults";
 import { MAX_BACKUP_BYTES } from "../Config/limits";
 import { BACKUP_FIELDS, isTimestamp } from "./backupFields";
 import { DomainError } from "./DomainError";
@@ -69,7 +71,7 @@ export const parseBackupEnvelope = text => {
     }
     return {
         exportedAt: backup.exportedAt,
-        settings,
+        settings: pick(settings, Object.keys(DEFAULT_SETTINGS)),
         arrays: Object.fromEntries(BACKUP_ARRAY_NAMES.map(name => [name, getArray(backup, name)])),
     };
 };

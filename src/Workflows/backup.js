@@ -73,16 +73,24 @@ export const listAutomaticBackups = async ({ fileSystem }) => {
 };
 
 /** `trigger` is "eventClosed", "reconciled" or "beforeRestore". Calls must not overlap. */
-export const saveAutomaticBackup = async (services, { trigger, onProgress }) => {
-    const { fileSystem } = services;
-    const earlierBackups = await listAutomaticBackups(services);
-    const sequenceNumber = (earlierBackups[0]?.sequenceNumber ?? 0) + 1;
+export const writeAutomaticBackup = async (services, { trigger, onProgress }) => {
+    const [latestBackup] = await listAutomaticBackups(services);
+    const sequenceNumber = (latestBackup?.sequenceNumber ?? 0) + 1;
     await writeBackupFile(services, {
-        directory: fileSystem.backupDirectory,
+        directory: services.fileSystem.backupDirectory,
         fileName: `backup_${sequenceNumber}_${Date.now()}_${trigger}.json`,
         onProgress,
     });
-    for (const { path } of earlierBackups.slice(MAX_AUTOMATIC_BACKUP_COUNT - 1)) {
-        await fileSystem.deleteFile(path);
+};
+
+export const pruneAutomaticBackups = async services => {
+    const backups = await listAutomaticBackups(services);
+    for (const { path } of backups.slice(MAX_AUTOMATIC_BACKUP_COUNT)) {
+        await services.fileSystem.deleteFile(path);
     }
+};
+
+export const saveAutomaticBackup = async (services, parameters) => {
+    await writeAutomaticBackup(services, parameters);
+    await pruneAutomaticBackups(services);
 };

@@ -6,7 +6,7 @@ import { openDatabase } from "../Database/db";
 import { assertBackupSize, parseBackupEnvelope, parseBackupRecords } from "../Domain/backupFormat";
 import { assertBackupIntegrity } from "../Domain/backupIntegrity";
 import { DomainError } from "../Domain/DomainError";
-import { saveAutomaticBackup } from "./backup";
+import { pruneAutomaticBackups, writeAutomaticBackup } from "./backup";
 
 const VALIDATION_BATCH_SIZE = 2000;
 /** The part of a restore's progress that the automatic backup takes. */
@@ -61,7 +61,7 @@ export const readBackup = async (
 
 /** Saves an automatic backup of the current data, then replaces that data with `snapshot`. */
 export const restoreBackup = async (services, { snapshot, onProgress = noop }) => {
-    await saveAutomaticBackup(services, {
+    await writeAutomaticBackup(services, {
         trigger: "beforeRestore",
         onProgress: progress => onProgress(progress * BACKUP_PROGRESS_SHARE),
     });
@@ -70,6 +70,9 @@ export const restoreBackup = async (services, { snapshot, onProgress = noop }) =
         onProgress: progress =>
             onProgress(BACKUP_PROGRESS_SHARE + progress * (1 - BACKUP_PROGRESS_SHARE)),
     });
+    // Pruning comes last because `snapshot` may be the oldest automatic backup. The restore is
+    // committed, so a pruning error must not report it as failed.
+    await pruneAutomaticBackups(services).catch(noop);
 };
 
 /** Renames the files of a closed, unreadable database, and fills a new one with `snapshot`. */
