@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import BackupSheet from "../../Components/BackupSheet";
 import ListCard from "../../Components/ListCard";
@@ -9,8 +10,16 @@ import FailurePage from "./FailurePage";
 const CrashScreen = ({ onRetry }) => {
     const { t } = useLocalizer();
     const [isBackingUp, setIsBackingUp] = useState(false);
+    const queryClient = useQueryClient();
+
+    // A cached error or result may be what failed to render, and would fail again.
+    const handleRetry = () => {
+        queryClient.removeQueries();
+        onRetry();
+    };
+
     return (
-        <FailurePage failureName="crash" icon="alert-circle-outline" onRetry={onRetry}>
+        <FailurePage failureName="crash" icon="alert-circle-outline" onRetry={handleRetry}>
             <ListCard>
                 <ListRow
                     icon="content-save-outline"

@@ -1,0 +1,69 @@
+import { screen } from "@testing-library/react-native";
+import { createTestDevice, openTab, pressControl, renderApp } from "../../helpers/app";
+import { createCompletedSale, createStockedEvent, fillCart } from "../../helpers/factories";
+import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
+import { renderFailingApp } from "./support";
+
+const FailingDatePicker = () => {
+    throw new Error("FailingDatePicker: render error");
+};
+
+let services;
+
+const triggerRenderError = async () => {
+    await renderApp(services);
+    await pressControl(/^Event: /);
+    await pressControl("New event");
+    await pressControl(/^Date/);
+};
+
+beforeEach(async () => {
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, "error").mockImplementation(() => {});
+    const device = await createTestDevice({
+        DatePicker: FailingDatePicker,
+        sqlite: createMonitoredSqlite(),
+    });
+    services = device.services;
+    const { database, event, product } = await createStockedEvent({ database: device.database });
+    await createCompletedSale(database, { event, product });
+    await fillCart(database, { product, quantity: 3 });
+});
+
+afterEach(() => console.error.mockRestore());
+
+test("a render error shows the crash screen", async () => {
+    await triggerRenderError();
+
+    expect(screen.getByRole("heading", { name: "Something went wrong" })).toBeOnTheScreen();
+});
+
+test("Retry returns to the register with the cart", async () => {
+    await triggerRenderError();
+
+    await pressControl("Retry");
+
+    expect(
+        await screen.findByRole("button", { name: /^Complete/, disabled: false }),
+    ).toBeOnTheScreen();
+});
+
+test("the data can be backed up from the crash screen", async () => {
+    await triggerRenderError();
+    await pressControl("Back up data");
+
+    await pressControl("Share");
+
+    const [{ path }] = services.shareSheet.shareFile.mock.lastCall;
+    expect(JSON.parse(services.fileSystem.files.get(path)).sales).toMatchObject([{ total: 500 }]);
+});
+
+test("Retry reads the shared state again after its query failed", async () => {
+    services.sqlite.failOnce(sql => sql.includes("FROM events ORDER BY date"));
+    await renderFailingApp(services);
+
+    await pressControl("Retry");
+
+    await openTab("Stats");
+    expect(await screen.findByLabelText("Gross total ¥500")).toBeOnTheScreen();
+});
