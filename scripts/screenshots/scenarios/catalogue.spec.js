@@ -28,7 +28,7 @@ test("the product form", { tag: "@guide" }, async ({ app, productNames }) => {
     await app.capturePages("product-errors");
 });
 
-test("a set", async ({ app, page, productNames }) => {
+test("a set", async ({ app, productNames }) => {
     const setName = `${productNames.newReleaseSet} B`;
     await app.pressButton("catalogue.addProduct");
     await app.fillField("catalogue.name", setName);
@@ -40,8 +40,9 @@ test("a set", async ({ app, page, productNames }) => {
     await app.pressControl("button", productNames.nightTrain3);
     await app.capturePages("product-set");
     await app.pressButton("common.save");
+    await app.captureScreen("catalogue-after-saving");
     await app.searchProducts(setName);
-    await page.getByRole("button", { name: setName }).click();
+    await app.pressControl("button", setName);
     await app.pressButton("catalogue.deleteProduct");
     await app.captureScreen("product-delete-dialog");
 });

@@ -23,6 +23,14 @@ test("selling", { tag: "@wide" }, async ({ app, productNames }) => {
     await app.capturePages("extreme-sale-detail");
 });
 
+test("a total over the limit", async ({ app, productNames }) => {
+    await app
+        .findControl("button", productNames.seasideSketches)
+        .click({ clickCount: 113, timeout: 60_000 });
+    await app.waitForText("register.overLimit", { amount: "¥99,999,999" });
+    await app.captureScreen("extreme-cart-over-limit");
+});
+
 test("stock and catalogue", async ({ app, productNames }) => {
     await app.openTab("stock");
     await app.captureScreen("extreme-stock");

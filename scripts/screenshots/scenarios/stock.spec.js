@@ -37,4 +37,8 @@ test("stocking a planned event", async ({ app, eventNames }) => {
     await app.pressButton("stock.saveAsBrought");
     await app.pressControl("checkbox", app.t("stock.broughtFilter"));
     await app.captureScreen("stock-brought-filter");
+    await app.openEvents();
+    await app.pressButton("events.moreActions", { name: eventNames.winterMarket });
+    await app.pressButton("events.delete");
+    await app.captureScreen("event-delete-dialog-with-records");
 });

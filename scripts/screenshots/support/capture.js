@@ -1,3 +1,4 @@
+import fs from "node:fs";
 import path from "node:path";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../../build/screenshots");
@@ -37,9 +38,18 @@ const findScrollView = page =>
     );
 
 export const createCaptureFunctions = (page, variantName) => {
+    const getPicturePath = name => path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`);
+
+    /** An earlier run may have needed more pages than this one. */
+    const deleteLaterPages = name => {
+        for (let number = 2; fs.existsSync(getPicturePath(`${name}-${number}`)); number++) {
+            fs.rmSync(getPicturePath(`${name}-${number}`));
+        }
+    };
+
     const captureScreen = async name => {
         await waitUntilIdle(page);
-        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+        await page.screenshot({ path: getPicturePath(name) });
     };
 
     /** Captures the scrolling content from top to bottom as `name`, `name-2` and so on. */
@@ -55,6 +65,7 @@ export const createCaptureFunctions = (page, variantName) => {
                 element => element.scrollTop + element.clientHeight >= element.scrollHeight - 1,
             );
 
+        deleteLaterPages(name);
         await scrollToPage(0);
         await captureScreen(name);
         for (let pageIndex = 1; !(await isAtEnd()); pageIndex++) {

@@ -24,6 +24,11 @@ export const createControls = (page, t) => {
         chooseOption: key => pressControl("radio", t(key)),
         toggleSwitch: key => pressControl("switch", t(key)),
         fillField: (key, text) => findControl("textbox", t(key)).fill(text),
+        /** Leaves the field afterwards, since a focused count box highlights its text. */
+        fillCount: async (name, count) => {
+            await findControl("textbox", name).fill(String(count));
+            await findControl("textbox", name).blur();
+        },
         searchProducts: text => page.getByRole("searchbox").fill(text),
         /** Closes the top sheet, or a dialog that has only a Close button. */
         closeOverlay: () =>
