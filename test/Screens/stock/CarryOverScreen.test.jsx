@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { setConsignment } from "../../../src/Api/consignments";
 import { archiveProduct } from "../../../src/Api/products";
 import { setBroughtCount } from "../../../src/Api/stock";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import { createTestDevice, fillField, flushUpdates, pressControl } from "../../helpers/app";
 import {
     createCompletedSale,
     createOpenEvent,
@@ -47,92 +47,100 @@ const chooseSourceEvent = async name => {
     await pressControl(name, "radio");
 };
 
-test("it is not offered when no other event has stock", async () => {
-    const { services, database } = await createTestDevice();
-    await createPlannedEvent(database, { name: "Spring Fair" });
-    await createPlannedEvent(database);
-    await createSingleProduct(database);
+describe("carry-over", () => {
+    // A test can end while the next screen still loads. A nested hook runs before the unmount.
+    afterEach(flushUpdates);
 
-    await launchStock(services);
+    test("it is not offered when no other event has stock", async () => {
+        const { services, database } = await createTestDevice();
+        await createPlannedEvent(database, { name: "Spring Fair" });
+        await createPlannedEvent(database);
+        await createSingleProduct(database);
 
-    expect(await findStockRow("Vol.3")).toBeOnTheScreen();
-    expect(screen.queryByText(OFFER_NAME)).not.toBeOnTheScreen();
-});
+        await launchStock(services);
 
-test("only the circle's own positive counts of unarchived single products are prefilled", async () => {
-    const { services, database, springFair: event, book } = await createSourceEvents();
-    const { id: productId } = await createStockedProduct(database, { event, name: "Anthology" });
-    await setConsignment(database, {
-        eventId: event.id,
-        productId,
-        consignorName: "Moonlit Press",
+        expect(await findStockRow("Vol.3")).toBeOnTheScreen();
+        expect(screen.queryByText(OFFER_NAME)).not.toBeOnTheScreen();
     });
-    const oldBook = await createStockedProduct(database, { event, name: "Vol.1" });
-    await archiveProduct(database, oldBook.id);
-    await createSetProduct(database, { components: [{ product: book }] });
 
-    await launchCarryOver({ services, database });
+    test("only the circle's own positive counts of unarchived single products are prefilled", async () => {
+        const { services, database, springFair: event, book } = await createSourceEvents();
+        const { id: productId } = await createStockedProduct(database, {
+            event,
+            name: "Anthology",
+        });
+        await setConsignment(database, {
+            eventId: event.id,
+            productId,
+            consignorName: "Moonlit Press",
+        });
+        const oldBook = await createStockedProduct(database, { event, name: "Vol.1" });
+        await archiveProduct(database, oldBook.id);
+        await createSetProduct(database, { components: [{ product: book }] });
 
-    expect(screen.getByLabelText("Vol.3")).toHaveDisplayValue("6");
-    expect(screen.getByLabelText("Postcard")).toHaveDisplayValue("");
-    expect(screen.getByLabelText("Anthology")).toHaveDisplayValue("");
-    expect(screen.queryByLabelText("Vol.1")).not.toBeOnTheScreen();
-    expect(screen.queryByLabelText("Starter set")).not.toBeOnTheScreen();
-});
+        await launchCarryOver({ services, database });
 
-test("saving sets brought, leaves an empty product not entered and ends the offer", async () => {
-    await launchCarryOver(await createSourceEvents());
+        expect(screen.getByLabelText("Vol.3")).toHaveDisplayValue("6");
+        expect(screen.getByLabelText("Postcard")).toHaveDisplayValue("");
+        expect(screen.getByLabelText("Anthology")).toHaveDisplayValue("");
+        expect(screen.queryByLabelText("Vol.1")).not.toBeOnTheScreen();
+        expect(screen.queryByLabelText("Starter set")).not.toBeOnTheScreen();
+    });
 
-    await pressControl("Save as brought");
+    test("saving sets brought, leaves an empty product not entered and ends the offer", async () => {
+        await launchCarryOver(await createSourceEvents());
 
-    expect(await listRowLabels()).toEqual([
-        "Vol.3, Brought 6, Added 0, Sold 0, Remaining 6",
-        "Postcard, Brought 0, Added 0, Sold 0, Remaining —, Not entered",
-    ]);
-    expect(screen.queryByText(OFFER_NAME)).not.toBeOnTheScreen();
-});
+        await pressControl("Save as brought");
 
-test("another source event replaces the numbers", async () => {
-    await launchCarryOver(await createSourceEvents());
+        expect(await listRowLabels()).toEqual([
+            "Vol.3, Brought 6, Added 0, Sold 0, Remaining 6",
+            "Postcard, Brought 0, Added 0, Sold 0, Remaining —, Not entered",
+        ]);
+        expect(screen.queryByText(OFFER_NAME)).not.toBeOnTheScreen();
+    });
 
-    await chooseSourceEvent("Winter Fair");
+    test("another source event replaces the numbers", async () => {
+        await launchCarryOver(await createSourceEvents());
 
-    expect(await screen.findByLabelText("Vol.3")).toHaveDisplayValue("25");
-});
+        await chooseSourceEvent("Winter Fair");
 
-test.each([
-    ["Keep editing", "8"],
-    ["Discard", "25"],
-])("changing the source after an edit asks, and %s leaves %s", async (answer, expectedText) => {
-    await launchCarryOver(await createSourceEvents());
-    await fillField("Vol.3", "8");
+        expect(await screen.findByLabelText("Vol.3")).toHaveDisplayValue("25");
+    });
 
-    await chooseSourceEvent("Winter Fair");
-    await pressControl(answer);
+    test.each([
+        ["Keep editing", "8"],
+        ["Discard", "25"],
+    ])("changing the source after an edit asks, and %s leaves %s", async (answer, expectedText) => {
+        await launchCarryOver(await createSourceEvents());
+        await fillField("Vol.3", "8");
 
-    expect(await screen.findByLabelText("Vol.3")).toHaveDisplayValue(expectedText);
-});
+        await chooseSourceEvent("Winter Fair");
+        await pressControl(answer);
 
-test("an invalid number gets a message", async () => {
-    await launchCarryOver(await createSourceEvents());
+        expect(await screen.findByLabelText("Vol.3")).toHaveDisplayValue(expectedText);
+    });
 
-    await fillField("Postcard", "-3");
-    await pressControl("Save as brought");
+    test("an invalid number gets a message", async () => {
+        await launchCarryOver(await createSourceEvents());
 
-    expect(await findAlert("Enter a whole number from 0 to 99,999.")).toBeOnTheScreen();
-});
+        await fillField("Postcard", "-3");
+        await pressControl("Save as brought");
 
-test("a failed save stores nothing and keeps the edited numbers for the next one", async () => {
-    const { services, database } = await createSourceEvents();
-    await launchCarryOver({ services, database });
-    await fillField("Postcard", "５０");
-    const tablesBefore = await dumpTables(database);
-    failNextStatement(services, "COMMIT");
+        expect(await findAlert("Enter a whole number from 0 to 99,999.")).toBeOnTheScreen();
+    });
 
-    await pressControl("Save as brought");
-    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(await dumpTables(database)).toEqual(tablesBefore);
+    test("a failed save stores nothing and keeps the edited numbers for the next one", async () => {
+        const { services, database } = await createSourceEvents();
+        await launchCarryOver({ services, database });
+        await fillField("Postcard", "５０");
+        const tablesBefore = await dumpTables(database);
+        failNextStatement(services, "COMMIT");
 
-    await pressControl("Save as brought");
-    expect(await findStockRow("Postcard")).toHaveAccessibleName(/Brought 50,/);
+        await pressControl("Save as brought");
+        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+        expect(await dumpTables(database)).toEqual(tablesBefore);
+
+        await pressControl("Save as brought");
+        expect(await findStockRow("Postcard")).toHaveAccessibleName(/Brought 50,/);
+    });
 });
