@@ -1,29 +1,10 @@
 import fs from "node:fs";
 import path from "node:path";
+import { waitUntilIdle } from "./waitUntilIdle";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../../build/screenshots");
-const IDLE_FRAME_COUNT = 6;
 /** Consecutive pictures of a scrolling page overlap by the rest of its height. */
 const SCROLL_STEP_RATIO = 0.9;
-
-/** Resolves after IDLE_FRAME_COUNT consecutive frames with no DOM change and no SQL statement. */
-const waitUntilIdle = page =>
-    page.evaluate(async requiredFrameCount => {
-        let idleFrameCount = 0;
-        const observer = new MutationObserver(() => (idleFrameCount = 0));
-        observer.observe(document.body, {
-            subtree: true,
-            childList: true,
-            attributes: true,
-            characterData: true,
-        });
-        while (idleFrameCount < requiredFrameCount) {
-            await new Promise(requestAnimationFrame);
-            idleFrameCount =
-                window.sqliteMonitor.pendingStatementCount > 0 ? 0 : idleFrameCount + 1;
-        }
-        observer.disconnect();
-    }, IDLE_FRAME_COUNT);
 
 /** Resolves to a handle of the uncovered view that scrolls vertically, or else of the body. */
 const findScrollView = page =>

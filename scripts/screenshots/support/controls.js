@@ -1,4 +1,5 @@
 import escapeRegExp from "lodash/escapeRegExp";
+import { waitUntilIdle } from "./waitUntilIdle";
 
 const createPrefixPattern = prefix => new RegExp(`^${escapeRegExp(prefix)}`);
 
@@ -29,7 +30,11 @@ export const createControls = (page, t) => {
             await findControl("textbox", name).fill(String(count));
             await findControl("textbox", name).blur();
         },
-        searchProducts: text => page.getByRole("searchbox").fill(text),
+        searchProducts: async text => {
+            // FlashList throws when it loses a row whose layout event is still pending.
+            await waitUntilIdle(page);
+            await page.getByRole("searchbox").fill(text);
+        },
         /** Closes the top sheet, or a dialog that has only a Close button. */
         closeOverlay: () =>
             page
