@@ -4,7 +4,13 @@ import { hideToast } from "../../../src/Stores/toastStore";
 import { createBackupText, saveAutomaticBackup } from "../../../src/Workflows/backup";
 import { createPickedDocument } from "../../fakes/services";
 import fixture from "../../fixtures/backup-v1.json";
-import { createTestDevice, openTab, pressControl, renderApp } from "../../helpers/app";
+import {
+    createTestDevice,
+    flushUpdates,
+    openTab,
+    pressControl,
+    renderApp,
+} from "../../helpers/app";
 import { createCompletedSale, createStockedEvent, fillCart } from "../../helpers/factories";
 import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
 import { dumpTables } from "../../helpers/queries";
@@ -164,7 +170,12 @@ describe("after confirmation", () => {
     });
 
     test("a running restore shows progress and cannot be cancelled", async () => {
-        jest.spyOn(services.fileSystem, "moveFile").mockReturnValueOnce(new Promise(() => {}));
+        let resolveMove;
+        jest.spyOn(services.fileSystem, "moveFile").mockReturnValueOnce(
+            new Promise(resolve => {
+                resolveMove = resolve;
+            }),
+        );
         await renderApp(services);
         await chooseFile({ text: FIXTURE_TEXT });
 
@@ -174,6 +185,10 @@ describe("after confirmation", () => {
             await screen.findByRole("progressbar", { name: "Restoring", value: { now: 25 } }),
         ).toBeOnTheScreen();
         expect(screen.getByRole("button", { name: "Cancel" })).toBeDisabled();
+
+        // A mutation that stays pending keeps a timer running, and Jest would not exit.
+        resolveMove();
+        await flushUpdates();
     });
 
     test.each([
