@@ -1,7 +1,13 @@
-import { getButton, getText, pressButton } from "./support/controls";
+import { getButton, getText, openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { completeSale, fillCart, getSaleRows, getTile } from "./support/register";
-import { POSTCARD, VOLUME_3, createOpenEvent, createStockedEvent } from "./support/setup";
+import {
+    POSTCARD,
+    VOLUME_3,
+    createOpenEvent,
+    createStockedEvent,
+    setBroughtCount,
+} from "./support/setup";
 
 const SMALLEST_VIEWPORT = { width: 320, height: 568 };
 
@@ -62,6 +68,8 @@ test("the tiles do not move after the first sale of a product with no stock ente
 }) => {
     await page.goto("/");
     await createOpenEvent(page, [VOLUME_3, POSTCARD]);
+    await setBroughtCount(page, POSTCARD);
+    await openTab(page, "Register");
     await fillCart(page, ["Vol.3"]);
     await pressButton(page, "Exact");
     const expectedLayout = await measureLayout(page);
