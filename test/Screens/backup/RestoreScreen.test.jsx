@@ -22,6 +22,7 @@ let services, database, event, product;
 
 const openRestore = async () => {
     await openTab("Settings");
+    await flushUpdates();
     await pressControl("Restore");
 };
 
@@ -106,6 +107,7 @@ describe("after confirmation", () => {
         await pressControl("Replace data");
 
         await openTab("Stats");
+        await flushUpdates();
         expect(await screen.findByLabelText("Gross total ¥15,100")).toBeOnTheScreen();
     });
 
@@ -117,6 +119,7 @@ describe("after confirmation", () => {
         await pressControl("Replace data");
 
         await openTab("Stats");
+        await flushUpdates();
         expect(
             await screen.findByRole("heading", { name: "Stats start with your first sale" }),
         ).toBeOnTheScreen();
@@ -130,6 +133,7 @@ describe("after confirmation", () => {
         await pressControl("Replace data");
 
         await openTab("Register");
+        await flushUpdates();
         expect(await screen.findByText("Seaside Sketches")).toBeOnTheScreen();
         expect(screen.queryByText(/Vol\.3/)).toBeNull();
         expect(screen.getByRole("button", { name: /^Complete/ })).toBeDisabled();

@@ -114,6 +114,7 @@ describe("delivery", () => {
         await updateSettings(database, { language: "ja" });
         await renderApp(services);
         await openTab("集計");
+        await flushUpdates();
         await pressControl("書き出し");
 
         await pressControl("共有");

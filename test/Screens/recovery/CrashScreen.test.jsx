@@ -1,5 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { createTestDevice, openTab, pressControl, renderApp } from "../../helpers/app";
+import {
+    createTestDevice,
+    flushUpdates,
+    openTab,
+    pressControl,
+    renderApp,
+} from "../../helpers/app";
 import { createCompletedSale, createStockedEvent, fillCart } from "../../helpers/factories";
 import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
 import { renderFailingApp } from "./support";
@@ -65,5 +71,6 @@ test("Retry reads the shared state again after its query failed", async () => {
     await pressControl("Retry");
 
     await openTab("Stats");
+    await flushUpdates();
     expect(await screen.findByLabelText("Gross total ¥500")).toBeOnTheScreen();
 });

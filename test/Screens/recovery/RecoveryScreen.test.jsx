@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../fakes/services";
-import { createTestDevice, openTab, pressControl } from "../../helpers/app";
+import { createTestDevice, flushUpdates, openTab, pressControl } from "../../helpers/app";
 import { createStockedEvent } from "../../helpers/factories";
 import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
 import { dumpTables } from "../../helpers/queries";
@@ -31,6 +31,7 @@ test("Retry opens the data after a temporary failure", async () => {
     await pressControl("Retry");
 
     await openTab("Register");
+    await flushUpdates();
     expect(await screen.findByRole("button", { name: /^Event: Summer Fair/ })).toBeOnTheScreen();
 });
 

@@ -6,7 +6,13 @@ import { hideToast } from "../../../src/Stores/toastStore";
 import { listAutomaticBackups, saveAutomaticBackup } from "../../../src/Workflows/backup";
 import { createPickedDocument } from "../../fakes/services";
 import { createFakeSqlite } from "../../fakes/sqlite";
-import { createTestDevice, openTab, pressControl, renderApp } from "../../helpers/app";
+import {
+    createTestDevice,
+    flushUpdates,
+    openTab,
+    pressControl,
+    renderApp,
+} from "../../helpers/app";
 import { createCompletedSale, createStockedEvent } from "../../helpers/factories";
 import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
 import { renderFailingApp } from "./support";
@@ -63,6 +69,7 @@ test("a damaged page that a later screen reads leads to the recovery screen", as
     await renderApp(services);
 
     await openTab("Stats");
+    await flushUpdates();
 
     expect(await findRecoveryHeading()).toBeOnTheScreen();
 });
@@ -74,6 +81,7 @@ test("restoring an automatic backup brings the sales back", async () => {
     await restoreAutomaticBackup();
 
     await openTab("Stats");
+    await flushUpdates();
     expect(await screen.findByLabelText("Gross total ¥1,000")).toBeOnTheScreen();
 });
 
@@ -84,6 +92,7 @@ test("the restore renames the unreadable file and saves no automatic backup", as
     await restoreAutomaticBackup();
 
     await openTab("Settings");
+    await flushUpdates();
     const renamedFileName = readdirSync(directory).find(name => name.includes("unreadable"));
     expect(readFileSync(join(directory, renamedFileName)).equals(damagedBytes)).toBe(true);
     expect(await listAutomaticBackups(services)).toHaveLength(1);
@@ -122,6 +131,7 @@ describe("when the restore fails", () => {
         await pressControl("Replace data");
 
         await openTab("Stats");
+        await flushUpdates();
         expect(await screen.findByLabelText("Gross total ¥1,000")).toBeOnTheScreen();
     });
 });
