@@ -3,6 +3,7 @@ import { useCallback } from "react";
 import { updateCart } from "../Api/cart";
 import { completeSale } from "../Api/checkout";
 import { setCart, setCompletedSale } from "../Stores/cartStore";
+import { hideToast } from "../Stores/toastStore";
 import { refreshRecords } from "./queryClient";
 import { usePlayFeedback, useReportError } from "./useFeedback";
 import { useServices } from "./useServices";
@@ -41,6 +42,8 @@ export const useCompleteSale = () => {
     const publishSale = sale => {
         if (sale !== null) {
             setCompletedSale(sale);
+            // An earlier "Nothing was saved" would invite ringing this sale up again.
+            hideToast();
             playFeedback("complete");
             refreshRecords(queryClient);
         }

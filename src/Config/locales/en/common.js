@@ -31,5 +31,5 @@ export default {
     noMatchesMessage: "Try another name or category.",
     loading: "Loading",
     loadFailed: "Could not load",
-    loadFailedMessage: "Your data has not changed. Try again.",
+    loadFailedMessage: "Your saved data is safe. Try again.",
 };

@@ -11,7 +11,7 @@ export default {
     cannotUndo: "この操作は元に戻せません。",
     discard: "破棄する",
     discardTitle: "入力内容を破棄しますか？",
-    discardMessage: "入力した内容はまだ保存されていません。",
+    discardMessage: "入力内容は保存されていません。",
     keepEditing: "入力を続ける",
     amount: "金額",
     note: "メモ",
@@ -30,5 +30,5 @@ export default {
     noMatchesMessage: "別の名前やカテゴリで探してみてください。",
     loading: "読み込み中",
     loadFailed: "読み込めませんでした",
-    loadFailedMessage: "データは変更されていません。もう一度お試しください。",
+    loadFailedMessage: "保存済みのデータは無事です。もう一度お試しください。",
 };
