@@ -85,7 +85,7 @@ export const TAG_COLORS = {
     teal: "#00796B",
     green: "#2E7D32",
     ochre: "#8D6E00",
-    orange: "#D84315",
+    orange: "#D13F12",
     pink: "#C2185B",
     slate: "#455A64",
 };

@@ -1,4 +1,4 @@
-import { PALETTES, TONES } from "../../src/Config/theme";
+import { PALETTES, TAG_COLORS, TONES } from "../../src/Config/theme";
 
 /** WCAG 2 level AA for text of normal size. */
 const MIN_CONTRAST_RATIO = 4.5;
@@ -68,6 +68,12 @@ describe.each(Object.entries(PALETTES))("in the %s palette", (_paletteName, colo
 
         expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
     });
+});
+
+test.each(Object.entries(TAG_COLORS))("a name on the %s tag meets WCAG AA", (_tagName, color) => {
+    expect(calculateContrast(PALETTES.light.onColor, color)).toBeGreaterThanOrEqual(
+        MIN_CONTRAST_RATIO,
+    );
 });
 
 test("both palettes define the same colours", () => {
