@@ -28,16 +28,16 @@ import { clearLastSale } from "../Stores/cartStore";
 import { useAction, useRefreshAfterWrite } from "./useAction";
 import { useServices } from "./useServices";
 
-/** The mutation key of every write in this file. */
+/** The mutation key of every write that changes the contents of a backup. */
 export const WRITE_KEY = ["write"];
 
 /** Returns a hook for the action `write(database, parameters)`. See useAction. */
-const createWriteHook = (write, { onCommit = noop } = {}) => {
+const createWriteHook = (write, { mutationKey = WRITE_KEY, onCommit = noop } = {}) => {
     const useWrite = () => {
         const { database } = useServices();
         const refreshAfterWrite = useRefreshAfterWrite();
         return useAction({
-            mutationKey: WRITE_KEY,
+            mutationKey,
             mutationFn: parameters => write(database, parameters),
             onSuccess: () => {
                 onCommit();
@@ -50,7 +50,7 @@ const createWriteHook = (write, { onCommit = noop } = {}) => {
 
 export const useCreateEvent = createWriteHook(createEvent);
 export const useUpdateEvent = createWriteHook(updateEvent);
-export const useSelectEvent = createWriteHook(selectEvent);
+export const useSelectEvent = createWriteHook(selectEvent, { mutationKey: ["selection"] });
 export const useOpenEvent = createWriteHook(openEvent);
 export const useCloseEvent = createWriteHook(closeEvent);
 export const useDeleteEvent = createWriteHook(deleteEvent);

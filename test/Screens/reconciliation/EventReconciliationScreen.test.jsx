@@ -152,4 +152,17 @@ describe("leaving", () => {
 
         expect(await listBackupTriggers(services)).toEqual([]);
     });
+
+    test("Go to Stock is not a change", async () => {
+        const { services, database } = await createTestDevice();
+        await createPlannedEvent(database);
+        await createOpenEvent(database, { name: "Winter Fair" });
+        await launchStep(services, "Consignment");
+
+        await pressControl("Go to Stock");
+
+        await screen.findByLabelText("Event: Summer Fair, Planned");
+        await findHeading("Add your products");
+        expect(await listBackupTriggers(services)).toEqual([]);
+    });
 });
