@@ -7,9 +7,17 @@ import { layout } from "./layoutStyles";
 /** Holds a stack screen's main action under the thumb. */
 const BottomBar = ({ children }) => {
     const styles = useStyles();
-    const insets = useSafeAreaInsets();
+    const { bottom, left, right } = useSafeAreaInsets();
+    // The background reaches through the side insets that Screen adds.
+    const insetStyle = {
+        marginLeft: -left,
+        marginRight: -right,
+        paddingLeft: left,
+        paddingRight: right,
+        paddingBottom: Math.max(bottom, SPACING.md),
+    };
     return (
-        <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+        <View style={[styles.bar, insetStyle]}>
             <View style={[layout.page, layout.tightStack]}>{children}</View>
         </View>
     );

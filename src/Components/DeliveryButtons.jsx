@@ -29,7 +29,7 @@ const DeliveryButtons = ({ action, parameters, isDisabled = false, onDelivered }
                         isDisabled={isDisabled}
                         isBusy={action.isPending && action.variables.destination === destination}
                         onPress={() => action.run({ ...parameters, destination }, onDelivered)}
-                        style={layout.fill}
+                        style={layout.grow}
                     />
                 ))}
             </View>

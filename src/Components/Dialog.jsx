@@ -1,7 +1,8 @@
 import noop from "lodash/noop";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { RADII, SPACING } from "../Config/theme";
 import { useLocalizer } from "../Hooks/useLocalizer";
+import { createThemedStyles } from "../Hooks/useTheme";
 import Button from "./Button";
 import { layout } from "./layoutStyles";
 import ModalLayer from "./ModalLayer";
@@ -20,6 +21,7 @@ const Dialog = ({
     onClose,
     children,
 }) => {
+    const styles = useStyles();
     const { t } = useLocalizer();
     return (
         <Portal>
@@ -67,8 +69,15 @@ const Dialog = ({
 
 export default Dialog;
 
-const styles = StyleSheet.create({
-    dialog: { maxWidth: 400, gap: 20, padding: 20, borderRadius: RADII.sheet },
+const useStyles = createThemedStyles(colors => ({
+    dialog: {
+        maxWidth: 400,
+        gap: 20,
+        padding: 20,
+        borderWidth: 1,
+        borderColor: colors.raisedSurface,
+        borderRadius: RADII.sheet,
+    },
     buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: SPACING.sm },
     button: { flexGrow: 1, minHeight: 48 },
-});
+}));

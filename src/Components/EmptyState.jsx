@@ -1,61 +1,82 @@
-import { View } from "react-native";
-import { RADII, SPACING } from "../Config/theme";
+import { StyleSheet, View } from "react-native";
+import { RADII, SIZES, SPACING, TONES } from "../Config/theme";
 import { useLayout } from "../Hooks/useLayout";
-import { createThemedStyles } from "../Hooks/useTheme";
+import { useColors } from "../Hooks/useTheme";
 import Button from "./Button";
 import Icon from "./Icon";
 import Illustration from "./Illustration";
+import { layout } from "./layoutStyles";
 import ScrollPage from "./ScrollPage";
 import Typography from "./Typography";
 
-/** An `illustration` or `icon`, an explanation and the next step. It fills a screen unless `isInline`. */
+/**
+ * An `illustration`, or an `icon` in `tone`, with an explanation and the next step. It fills a
+ * screen unless `isInline`.
+ */
 const EmptyState = ({
     illustration,
     icon,
+    tone = "tonal",
     title,
     message,
     actionLabel,
-    isBusy,
     isInline = false,
     onAction,
     children,
 }) => {
-    const styles = useStyles();
+    const colors = useColors();
     const { isShort, isFlat } = useLayout();
-    // The next step must be visible without scrolling, so the picture gives way first.
-    const hasRoomForPicture = !isFlat && !(isShort && children);
-    const content = (
-        <View style={styles.content}>
-            {hasRoomForPicture && illustration && <Illustration name={illustration} />}
-            {hasRoomForPicture && icon && (
-                <View style={styles.iconCircle}>
-                    <Icon name={icon} size={36} color="onPrimaryContainer" />
-                </View>
-            )}
-            <View style={styles.text}>
-                <Typography
-                    role="heading"
-                    variant={isInline || isShort ? "heading" : "title"}
-                    align="center"
-                >
-                    {title}
-                </Typography>
-                {message && (
-                    <Typography color="onSurfaceVariant" align="center">
-                        {message}
-                    </Typography>
-                )}
-            </View>
-            {children}
-            {onAction && <Button label={actionLabel} isBusy={isBusy} onPress={onAction} />}
+    const { background, foreground } = TONES[tone];
+
+    const picture = illustration ? (
+        <Illustration name={illustration} />
+    ) : (
+        <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
+            <Icon name={icon} size={36} color={foreground} />
         </View>
     );
+    const explanation = (
+        <View style={styles.explanation}>
+            <Typography
+                role="heading"
+                variant={isInline || isShort ? "heading" : "title"}
+                align="center"
+            >
+                {title}
+            </Typography>
+            {message && (
+                <Typography color="onSurfaceVariant" align="center">
+                    {message}
+                </Typography>
+            )}
+        </View>
+    );
+    const button = onAction && <Button label={actionLabel} onPress={onAction} />;
+
+    // The button must be visible without scrolling, so the picture gives way first.
+    const content =
+        isFlat && children ? (
+            <View style={[styles.content, styles.columns]}>
+                <View style={layout.fill}>{children}</View>
+                <View style={[layout.fill, layout.stack]}>
+                    {explanation}
+                    {button}
+                </View>
+            </View>
+        ) : (
+            <View style={styles.content}>
+                {!isFlat && !(isShort && children) && picture}
+                {explanation}
+                {children}
+                {button}
+            </View>
+        );
     return isInline ? content : <ScrollPage>{content}</ScrollPage>;
 };
 
 export default EmptyState;
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
     content: {
         flexGrow: 1,
         justifyContent: "center",
@@ -65,11 +86,12 @@ const useStyles = createThemedStyles(colors => ({
         gap: SPACING.lg,
         padding: SPACING.md,
     },
-    iconCircle: {
-        alignSelf: "center",
-        padding: 18,
-        borderRadius: RADII.pill,
-        backgroundColor: colors.primaryContainer,
+    columns: {
+        flexDirection: "row",
+        alignItems: "center",
+        maxWidth: SIZES.maxContentWidth,
+        gap: SPACING.xl,
     },
-    text: { gap: SPACING.xs },
-}));
+    iconCircle: { alignSelf: "center", padding: 18, borderRadius: RADII.pill },
+    explanation: { gap: SPACING.xs },
+});

@@ -2,15 +2,18 @@ import { StyleSheet } from "react-native";
 import { SPACING } from "../Config/theme";
 import { useLayout } from "../Hooks/useLayout";
 import Button from "./Button";
-import IconButton from "./IconButton";
 
-/** A labelled header action. A narrow screen shows only its icon, to leave room for the event. */
-const HeaderButton = buttonProps => {
+/** A labelled header action. A narrow screen drops its icon, to leave room for the event. */
+const HeaderButton = ({ icon, ...buttonProps }) => {
     const { isNarrow } = useLayout();
-    return isNarrow ? (
-        <IconButton tone="header" {...buttonProps} />
-    ) : (
-        <Button tone="header" size="small" style={styles.button} {...buttonProps} />
+    return (
+        <Button
+            icon={isNarrow ? undefined : icon}
+            tone="header"
+            size="small"
+            style={styles.button}
+            {...buttonProps}
+        />
     );
 };
 

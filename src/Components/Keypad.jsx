@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(colors => ({
         alignItems: "center",
         justifyContent: "center",
         borderRadius: RADII.control,
-        backgroundColor: colors.background,
+        backgroundColor: colors.key,
     },
     shortKey: { height: SIZES.touchTarget },
 }));

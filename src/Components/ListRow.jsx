@@ -19,6 +19,7 @@ const ListRow = ({
     title,
     description,
     details,
+    lineLimit,
     value,
     onPress,
     trailing = onPress && <Icon name="chevron-right" />,
@@ -28,8 +29,10 @@ const ListRow = ({
         <>
             {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
             <View style={layout.fill}>
-                <Typography variant="label">{title}</Typography>
-                {description && <Note>{description}</Note>}
+                <Typography variant="label" numberOfLines={lineLimit}>
+                    {title}
+                </Typography>
+                {description && <Note numberOfLines={lineLimit}>{description}</Note>}
                 {details}
             </View>
             {value && <Typography weight="semiBold">{value}</Typography>}

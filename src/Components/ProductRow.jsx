@@ -1,9 +1,14 @@
 import ListRow from "./ListRow";
 import ProductThumbnail from "./ProductThumbnail";
 
-/** A ListRow with the product's thumbnail and name. */
+/** A ListRow with the product's thumbnail and name. `lineLimit={0}` shows a long name whole. */
 const ProductRow = ({ product, ...rowProps }) => (
-    <ListRow leading={<ProductThumbnail product={product} />} title={product.name} {...rowProps} />
+    <ListRow
+        leading={<ProductThumbnail product={product} />}
+        title={product.name}
+        lineLimit={3}
+        {...rowProps}
+    />
 );
 
 export default ProductRow;

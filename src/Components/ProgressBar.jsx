@@ -23,7 +23,9 @@ const ProgressBar = ({ ratio, fillColor, label }) => {
                     { width: `${percent}%` },
                     fillColor && { backgroundColor: fillColor },
                 ]}
-            />
+            >
+                {fillColor && <View style={[styles.fill, styles.highlight]} />}
+            </View>
         </View>
     );
 };
@@ -33,4 +35,5 @@ export default ProgressBar;
 const useStyles = createThemedStyles(colors => ({
     track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
     fill: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.primary },
+    highlight: { backgroundColor: colors.tagHighlight },
 }));

@@ -19,6 +19,7 @@ const QueryView = ({ query, isInline = false, children }) => {
             <EmptyState
                 isInline={isInline}
                 icon="alert-circle-outline"
+                tone="error"
                 title={t("common.loadFailed")}
                 message={t("common.loadFailedMessage")}
                 actionLabel={t("common.retry")}

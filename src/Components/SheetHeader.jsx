@@ -4,7 +4,6 @@ import { RADII, SPACING } from "../Config/theme";
 import { useLocalizer } from "../Hooks/useLocalizer";
 import { createThemedStyles } from "../Hooks/useTheme";
 import IconButton from "./IconButton";
-import { layout } from "./layoutStyles";
 import Typography from "./Typography";
 
 const CLOSING_SWIPE_DISTANCE = 32;
@@ -26,7 +25,7 @@ const SheetHeader = ({ title, action, onClose }) => {
                         role="heading"
                         variant="subtitle"
                         numberOfLines={2}
-                        style={layout.fill}
+                        style={styles.title}
                     >
                         {title}
                     </Typography>
@@ -51,4 +50,5 @@ const useStyles = createThemedStyles(colors => ({
         opacity: 0.6,
     },
     titleRow: { flexDirection: "row", alignItems: "center" },
+    title: { flex: 1, marginVertical: SPACING.sm },
 }));

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import GradientBackground from "./GradientBackground";
+import { layout } from "./layoutStyles";
 import Typography from "./Typography";
 import { RADII, SPACING } from "../Config/theme";
 
@@ -19,7 +20,12 @@ const SummaryCard = ({ figures: [headline, ...details] }) => (
         </View>
         <View style={styles.details}>
             {details.map(figure => (
-                <View key={figure.label} accessible aria-label={describeFigure(figure)}>
+                <View
+                    key={figure.label}
+                    accessible
+                    aria-label={describeFigure(figure)}
+                    style={layout.grow}
+                >
                     <Typography variant="subtitle" color="onColor">
                         {figure.value}
                     </Typography>
@@ -50,7 +56,7 @@ const styles = StyleSheet.create({
     details: {
         flexDirection: "row",
         flexWrap: "wrap",
-        justifyContent: "space-between",
+
         columnGap: SPACING.md,
         rowGap: SPACING.sm,
     },

@@ -6,15 +6,19 @@ import TableHeader from "./TableHeader";
 import { layOutTable } from "./tableLayout";
 import TableRow from "./TableRow";
 
-/** Draws a report section across a card. See TableHeader for `sorting` and `onSort`. */
-const Table = ({ section, sorting, onSort, onPressRow }) => {
+/** Draws a report section across a card or `width` points. See TableHeader for `sorting` and `onSort`. */
+const Table = ({ section, width, sorting, onSort, onPressRow }) => {
     const { cardContentWidth, fontScale } = useLayout();
     const { columns, rows, totalRow } = section;
     const rowLimit = useRowLimit(rows);
-    const tableLayout = layOutTable(section, { width: cardContentWidth, fontScale });
+    const tableLayout = layOutTable(
+        { ...section, rows: rowLimit.visibleRows },
+        { width: width ?? cardContentWidth, fontScale },
+    );
+    const hasHeader = columns !== undefined && (!tableLayout.isWrapped || onSort !== undefined);
     return (
         <View>
-            {columns && (
+            {hasHeader && (
                 <TableHeader
                     columns={columns}
                     tableLayout={tableLayout}

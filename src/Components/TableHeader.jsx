@@ -9,14 +9,15 @@ import Typography from "./Typography";
 /** `sorting` is `{ columnIndex, direction }`. With `onSort(columnIndex)` the headers are buttons. */
 const TableHeader = ({ columns, tableLayout, sorting, onSort }) => {
     const { t } = useLocalizer();
-    const { cellStyles, isStacked } = tableLayout;
+    const { cellStyles, isStacked, isWrapped } = tableLayout;
 
     const renderCell = (columnIndex, style) => {
         const label = columns[columnIndex];
+        const isRightAligned = columnIndex > 0 && !isWrapped;
         const isSorted = sorting?.columnIndex === columnIndex;
         const color = isSorted ? "onPrimaryContainer" : "onSurfaceVariant";
         const text = (
-            <Typography variant="micro" color={color} align={columnIndex > 0 ? "right" : undefined}>
+            <Typography variant="micro" color={color} align={isRightAligned ? "right" : undefined}>
                 {label}
             </Typography>
         );
@@ -37,7 +38,7 @@ const TableHeader = ({ columns, tableLayout, sorting, onSort }) => {
                 style={[
                     styles.cell,
                     styles.sortableCell,
-                    columnIndex > 0 && styles.figureCell,
+                    isRightAligned && styles.figureCell,
                     style,
                 ]}
             >
@@ -56,7 +57,7 @@ const TableHeader = ({ columns, tableLayout, sorting, onSort }) => {
     return (
         <View style={!isStacked && styles.row}>
             {!isStacked && renderCell(0, layout.fill)}
-            <View style={[styles.row, styles.figures]}>
+            <View style={[styles.row, isWrapped && styles.wrapped]}>
                 {cellStyles.map((style, index) => renderCell(index + 1, style))}
             </View>
         </View>
@@ -67,7 +68,7 @@ export default TableHeader;
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row" },
-    figures: { flexWrap: "wrap" },
+    wrapped: { flexWrap: "wrap" },
     cell: { justifyContent: "flex-end", paddingBottom: SPACING.sm },
     sortableCell: { minHeight: SIZES.touchTarget },
     figureCell: { alignItems: "flex-end" },

@@ -8,13 +8,36 @@ import Typography from "./Typography";
 
 const TableRow = ({ row, columns, tableLayout, isTotal = false, hasDivider = true, onPress }) => {
     const styles = useStyles();
-    const { cellStyles, isStacked } = tableLayout;
+    const { cellStyles, isStacked, isWrapped } = tableLayout;
     const [name, ...figures] = row.cells;
     const weight = isTotal ? "semiBold" : "regular";
     const figureLabels = figures.map((figure, index) =>
         figure && columns ? `${columns[index + 1]} ${figure}` : figure,
     );
     const Container = onPress ? TouchTarget : View;
+
+    const renderFigure = (figure, index) => (
+        <Typography
+            key={index}
+            variant="table"
+            weight={weight}
+            align="right"
+            style={cellStyles[index]}
+        >
+            {figure}
+        </Typography>
+    );
+
+    const renderLabelledFigure = (figure, index) =>
+        figure !== "" && (
+            <View key={index} style={cellStyles[index]}>
+                <Note variant="micro">{columns[index + 1]}</Note>
+                <Typography variant="table" weight={weight}>
+                    {figure}
+                </Typography>
+            </View>
+        );
+
     return (
         <Container
             accessible
@@ -29,18 +52,8 @@ const TableRow = ({ row, columns, tableLayout, isTotal = false, hasDivider = tru
                 </Typography>
                 {row.note && <Note>{row.note}</Note>}
             </View>
-            <View style={styles.figures}>
-                {figures.map((figure, index) => (
-                    <Typography
-                        key={index}
-                        variant="table"
-                        weight={weight}
-                        align="right"
-                        style={cellStyles[index]}
-                    >
-                        {figure}
-                    </Typography>
-                ))}
+            <View style={[styles.figures, isWrapped && styles.wrapped]}>
+                {figures.map(isWrapped ? renderLabelledFigure : renderFigure)}
             </View>
         </Container>
     );
@@ -52,5 +65,6 @@ const useStyles = createThemedStyles(colors => ({
     row: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingVertical: SPACING.sm },
     inlineRow: { flexDirection: "row", alignItems: "center" },
     divider: { borderTopWidth: 1, borderTopColor: colors.border },
-    figures: { flexDirection: "row", flexWrap: "wrap" },
+    figures: { flexDirection: "row" },
+    wrapped: { flexWrap: "wrap", rowGap: SPACING.xs, paddingTop: SPACING.xs },
 }));

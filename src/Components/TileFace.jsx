@@ -1,44 +1,41 @@
 import { memo } from "react";
 import { Image, StyleSheet, View } from "react-native";
-import getDisplayWidth from "string-width";
-import { SPACING } from "../Config/theme";
+import { SPACING, TEXT_VARIANTS } from "../Config/theme";
 import { layout } from "./layoutStyles";
+import { fitTileName } from "./tileName";
 import Typography from "./Typography";
 
+/** The height of the two lines of the name under a cover. */
+export const TILE_NAME_HEIGHT = 2 * TEXT_VARIANTS.tile.lineHeight;
+/** The part of a face without a cover that stays free for one row of flags. */
+const FLAG_ROW_HEIGHT = 26;
 /** Appended to a hex colour, this is 14% opacity. */
 const TINT_ALPHA = "24";
-const MAX_SHORT_NAME_WIDTH = 20;
-
-const getNameVariant = (name, isLarge) => {
-    if (getDisplayWidth(name) <= MAX_SHORT_NAME_WIDTH) {
-        return isLarge ? "title" : "heading";
-    }
-    return isLarge ? "heading" : "tile";
-};
 
 /**
- * The upper part of a register tile: the cover above the name, or without a cover the name on its
- * colour tag. An `isLarge` tile shows the whole cover.
+ * The upper `width` × `height` points of a register tile: the cover above the name, or without a
+ * cover the name on its colour tag. An `isLarge` tile shows the whole cover.
  */
 const TileFace = ({
     name,
     color,
     hasCover,
     coverUri,
+    width,
+    height,
+    fontScale,
     isLarge = false,
     isFaded = false,
-    nameHeight,
 }) => {
     if (!hasCover) {
+        const nameArea = {
+            width: (width - 2 * SPACING.sm) / fontScale,
+            height: (height - FLAG_ROW_HEIGHT - SPACING.sm) / fontScale,
+        };
         return (
             <View style={[styles.nameArea, { backgroundColor: color }]}>
                 {isFaded && <View style={[StyleSheet.absoluteFill, styles.shade]} />}
-                <Typography
-                    variant={getNameVariant(name, isLarge)}
-                    weight="semiBold"
-                    color="onColor"
-                    numberOfLines={4}
-                >
+                <Typography {...fitTileName(name, nameArea)} weight="semiBold" color="onColor">
                     {name}
                 </Typography>
             </View>
@@ -64,7 +61,7 @@ const TileFace = ({
             <Typography
                 variant={isLarge ? "label" : "tile"}
                 numberOfLines={2}
-                style={[styles.name, { minHeight: nameHeight }]}
+                style={[styles.name, { minHeight: TILE_NAME_HEIGHT * fontScale }]}
             >
                 {name}
             </Typography>
@@ -80,5 +77,5 @@ const styles = StyleSheet.create({
     croppedCover: { flex: 1, borderBottomWidth: 3 },
     wholeCover: { flex: 1, padding: SPACING.sm },
     faded: { opacity: 0.4 },
-    name: { marginTop: 5, paddingHorizontal: 7 },
+    name: { marginTop: 5, paddingLeft: 7, paddingRight: 2 },
 });

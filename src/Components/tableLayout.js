@@ -1,38 +1,64 @@
+import clamp from "lodash/clamp";
 import sum from "lodash/sum";
 import unzip from "lodash/unzip";
 import getDisplayWidth from "string-width";
 import { SIZES } from "../Config/theme";
 
-// Upper estimates, in points, of one display column of a figure and of a header.
-const FIGURE_CHARACTER_WIDTH = 7.8;
+// Upper estimates, in points, of one display column of a cell and of a header.
+const CELL_CHARACTER_WIDTH = 7.8;
 const HEADER_CHARACTER_WIDTH = 6.6;
-const COLUMN_GAP = 8;
-const MIN_NAME_WIDTH = 96;
+const MIN_COLUMN_GAP = 8;
+const MAX_EXTRA_GAP = 32;
+const MIN_NAME_WIDTH = 104;
+const MAX_NAME_LINE_COUNT = 3;
 
-const getLongestWordWidth = text =>
-    Math.max(...text.split(/[ -]/).map(word => getDisplayWidth(word)));
+const getMaxDisplayWidth = texts => Math.max(0, ...texts.map(text => getDisplayWidth(text)));
+
+const measureFigureColumns = ({ columns, rows, totalRow }, fontScale) =>
+    unzip([...rows, totalRow].filter(Boolean).map(row => row.cells.slice(1))).map(
+        (cells, index) => {
+            const headerWords = (columns?.[index + 1] ?? "").split(/[ -]/);
+            const textWidth = Math.max(
+                getMaxDisplayWidth(cells) * CELL_CHARACTER_WIDTH,
+                getMaxDisplayWidth(headerWords) * HEADER_CHARACTER_WIDTH,
+            );
+            return Math.max(SIZES.touchTarget, textWidth * fontScale + MIN_COLUMN_GAP);
+        },
+    );
 
 /**
  * Sizes the figure columns of a report section to their longest cell, so that no amount is cut.
- * When too little is left for the names, `isStacked` puts each name above its figures.
+ * `isStacked` puts each name above its figures when too little is left for the names. `isWrapped`
+ * means that even the figures do not fit one line, so that each needs its own label.
  */
-export const layOutTable = ({ columns, rows, totalRow }, { width, fontScale }) => {
-    const figureColumns = unzip([...rows, totalRow].filter(Boolean).map(row => row.cells.slice(1)));
-    const columnWidths = figureColumns.map((cells, index) => {
-        const cellWidth = Math.max(...cells.map(cell => cell.length)) * FIGURE_CHARACTER_WIDTH;
-        const headerWidth =
-            getLongestWordWidth(columns?.[index + 1] ?? "") * HEADER_CHARACTER_WIDTH;
-        return Math.max(
-            SIZES.touchTarget,
-            Math.max(cellWidth, headerWidth) * fontScale + COLUMN_GAP,
-        );
-    });
-    const isStacked = width - sum(columnWidths) < MIN_NAME_WIDTH * fontScale;
+export const layOutTable = (section, { width, fontScale }) => {
+    const columnWidths = measureFigureColumns(section, fontScale);
+    const nameWidth = width - sum(columnWidths);
+    const longestNameWidth =
+        getMaxDisplayWidth(section.rows.map(row => row.cells[0])) *
+        CELL_CHARACTER_WIDTH *
+        fontScale;
+    const minNameWidth = Math.max(
+        MIN_NAME_WIDTH * fontScale,
+        longestNameWidth / MAX_NAME_LINE_COUNT,
+    );
+    const isStacked = nameWidth < minNameWidth;
+    const isWrapped = nameWidth < 0;
+    const extraGap = clamp(
+        (nameWidth - Math.max(minNameWidth, longestNameWidth)) / columnWidths.length,
+        0,
+        MAX_EXTRA_GAP,
+    );
+    const wrappedColumnWidth = Math.floor(
+        width / Math.max(1, Math.floor(width / Math.max(...columnWidths))),
+    );
     return {
         isStacked,
-        cellStyles: columnWidths.map(columnWidth => ({
-            width: columnWidth,
-            flexGrow: isStacked ? 1 : 0,
-        })),
+        isWrapped,
+        cellStyles: columnWidths.map(columnWidth =>
+            isWrapped
+                ? { width: wrappedColumnWidth }
+                : { width: columnWidth + extraGap, flexGrow: isStacked ? 1 : 0 },
+        ),
     };
 };

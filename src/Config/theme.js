@@ -25,6 +25,8 @@ export const PALETTES = {
         surface: "#FFFFFF",
         raisedSurface: "#FFFFFF",
         track: "#E6E6E6",
+        key: "#F5F5F5",
+        tagHighlight: "transparent",
         border: "#E6E6E6",
         outline: "#8E8E8E",
         onSurface: "#212121",
@@ -48,6 +50,9 @@ export const PALETTES = {
         surface: "#1B2128",
         raisedSurface: "#36414D",
         track: "#232B34",
+        key: "#28313B",
+        // Laid over a colour tag, it lifts the tag to 3:1 against the dark surfaces.
+        tagHighlight: "rgba(255, 255, 255, 0.35)",
         border: "#2D3640",
         outline: "#73808C",
         onSurface: "#ECEFF1",

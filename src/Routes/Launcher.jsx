@@ -1,13 +1,13 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import ErrorBoundary from "../Components/ErrorBoundary";
-import LoadingIndicator from "../Components/LoadingIndicator";
 import OverlayHost from "../Components/OverlayHost";
 import { createQueryClient } from "../Hooks/queryClient";
 import { useLaunch } from "../Hooks/useLaunch";
 import { ServicesContext } from "../Hooks/useServices";
 import CrashScreen from "../Screens/recovery/CrashScreen";
 import RecoveryScreen from "../Screens/recovery/RecoveryScreen";
+import LaunchScreen from "./LaunchScreen";
 import RootStack from "./RootStack";
 
 /** Opens the database, then shows the app or, when that fails, the way to recover. */
@@ -25,7 +25,7 @@ const Launcher = ({ services, onRelaunch }) => {
                             <RootStack />
                         </ErrorBoundary>
                     )}
-                    {!error && !database && <LoadingIndicator />}
+                    {!error && !database && <LaunchScreen />}
                 </OverlayHost>
             </QueryClientProvider>
         </ServicesContext>

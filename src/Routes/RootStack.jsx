@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
-import LoadingIndicator from "../Components/LoadingIndicator";
 import { useSharedState } from "../Hooks/useSharedState";
 import { useColors } from "../Hooks/useTheme";
 import CatalogueScreen from "../Screens/catalogue/CatalogueScreen";
@@ -20,6 +19,7 @@ import SaleListScreen from "../Screens/sales/SaleListScreen";
 import AboutScreen from "../Screens/settings/AboutScreen";
 import RestoreScreen from "../Screens/settings/RestoreScreen";
 import CarryOverScreen from "../Screens/stock/CarryOverScreen";
+import LaunchScreen from "./LaunchScreen";
 import MainTabs from "./MainTabs";
 import StackScreenLayout from "./StackScreenLayout";
 
@@ -38,7 +38,7 @@ const RootStack = () => {
     );
 
     if (!isSuccess) {
-        return <LoadingIndicator />;
+        return <LaunchScreen />;
     }
     return (
         <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

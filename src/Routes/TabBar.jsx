@@ -38,7 +38,13 @@ const TabBar = ({ state, navigation, insets }) => {
                         onPress={() => navigation.navigate(route.name)}
                         style={[styles.tab, isShort && styles.shortTab, isFlat && styles.flatTab]}
                     >
-                        <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                        <View
+                            style={[
+                                styles.indicator,
+                                isFlat && styles.flatIndicator,
+                                isSelected && styles.selectedIndicator,
+                            ]}
+                        >
                             <Icon name={icon} size={22} color={color} />
                         </View>
                         <Typography
@@ -75,5 +81,6 @@ const useStyles = createThemedStyles(colors => ({
         borderRadius: RADII.card,
         backgroundColor: colors.surface,
     },
+    flatIndicator: { width: 40 },
     selectedIndicator: { backgroundColor: colors.primaryContainer },
 }));

@@ -49,7 +49,14 @@ const CategoryField = ({ categories, ...field }) => {
                     onPress={() => chooseCategory({ category: "", shouldType: !isTyping })}
                 />
             </View>
-            {isTyping && <TextBox autoFocus label={t("catalogue.category")} {...field} />}
+            {isTyping && (
+                <TextBox
+                    autoFocus
+                    placeholder={t("catalogue.newCategoryName")}
+                    label={t("catalogue.category")}
+                    {...field}
+                />
+            )}
         </Field>
     );
 };

@@ -44,7 +44,18 @@ export default ColorField;
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -ROW_OVERHANG },
-    target: { width: SIZES.touchTarget, height: SIZES.touchTarget, padding: 4 },
-    quarterTarget: { width: "25%", paddingHorizontal: ROW_OVERHANG },
-    swatch: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADII.pill },
+    target: {
+        width: SIZES.touchTarget,
+        height: SIZES.touchTarget,
+        alignItems: "center",
+        justifyContent: "center",
+    },
+    quarterTarget: { width: "25%" },
+    swatch: {
+        width: 34,
+        height: 34,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: RADII.pill,
+    },
 });

@@ -14,6 +14,8 @@ import { useLocalizer } from "../../Hooks/useLocalizer";
 import { useServices } from "../../Hooks/useServices";
 import { createThemedStyles } from "../../Hooks/useTheme";
 
+const TILE_SIZE = { width: 118, height: 120 };
+
 /** Resolves to a data URI that can be stored as a cover, or to null when cancelled. */
 const pickCover = async imagePicker => {
     const dataUri = await imagePicker.pickImage({ maxSize: COVER_SIZE_PIXELS });
@@ -30,7 +32,7 @@ const pickCover = async imagePicker => {
 const CoverCard = ({ name, color, storedCoverId, value, onChange }) => {
     const styles = useStyles();
     const { t } = useLocalizer();
-    const { isNarrow } = useLayout();
+    const { isNarrow, fontScale } = useLayout();
     const { imagePicker } = useServices();
     const storedCoverUri = useCoverDataUri(storedCoverId);
     const pickImage = useAction({ mutationFn: pickCover, fallbackErrorCode: "IMAGE_UNUSABLE" });
@@ -50,7 +52,8 @@ const CoverCard = ({ name, color, storedCoverId, value, onChange }) => {
                     color={color}
                     hasCover={hasCover}
                     coverUri={value ?? storedCoverUri}
-                    nameHeight={36}
+                    {...TILE_SIZE}
+                    fontScale={fontScale}
                 />
             </View>
             <View style={styles.controls}>
@@ -81,8 +84,7 @@ export default CoverCard;
 const useStyles = createThemedStyles(colors => ({
     card: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
     tile: {
-        width: 112,
-        height: 116,
+        ...TILE_SIZE,
         borderWidth: 1,
         borderColor: colors.border,
         borderRadius: RADII.control,

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { layout } from "../../Components/layoutStyles";
-import Note from "../../Components/Note";
+import PageNote from "../../Components/PageNote";
 import { SPACING } from "../../Config/theme";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import SortableProductRow from "./SortableProductRow";
@@ -18,7 +18,7 @@ const SortableProductList = ({ products }) => {
             ref={scrollViewRef}
             contentContainerStyle={[layout.page, styles.content]}
         >
-            <Note>{t("catalogue.reorderHint")}</Note>
+            <PageNote>{t("catalogue.reorderHint")}</PageNote>
             <Sortable.Grid
                 // The grid keeps its own order, so a failed save remounts it with the stored one.
                 key={failureCount}

@@ -41,7 +41,9 @@ const EventCard = ({ event, isSelected, onSelect, onChangeStatus, onOpenMenu }) 
                         </Typography>
                     </View>
                     <View style={layout.fill}>
-                        <Typography variant="heading">{name}</Typography>
+                        <Typography variant="heading" numberOfLines={3}>
+                            {name}
+                        </Typography>
                         <View style={layout.row}>
                             <EventStatusBadge status={status} />
                             <Note>{formatIsoDate(date, "year")}</Note>

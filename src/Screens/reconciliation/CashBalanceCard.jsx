@@ -16,7 +16,7 @@ const CashBalanceCard = ({
     countedAmount,
 }) => {
     const { t, formatAmount } = useLocalizer();
-    const { isNarrow } = useLayout();
+    const { isNarrow, isShort } = useLayout();
     const isCounted = countedAmount !== null;
     const status = getCountStatus(isCounted ? countedAmount - expectedAmount : null);
     const figures = [
@@ -33,7 +33,10 @@ const CashBalanceCard = ({
             align: "right",
         },
     ];
-    const formula = [
+    // All three figures shrink by the factor that the longest one needs.
+    const fittingScale =
+        (isNarrow ? 6.5 : 8) / Math.max(...figures.map(figure => figure.value.length));
+    const formulaTerms = [
         t("reconciliation.expectedFormula", {
             opening: formatAmount(openingCashAmount),
             sales: formatAmount(cashRevenue),
@@ -59,14 +62,20 @@ const CashBalanceCard = ({
                             weight="bold"
                             color={color}
                             align={align}
-                            fitLength={isNarrow ? 6.5 : 8}
+                            fitLength={value.length * fittingScale}
                         >
                             {value}
                         </Typography>
                     </View>
                 ))}
             </View>
-            <Note>{formula.filter(Boolean).join(" ")}</Note>
+            {!isShort && (
+                <View style={styles.formula}>
+                    {formulaTerms.filter(Boolean).map(term => (
+                        <Note key={term}>{term}</Note>
+                    ))}
+                </View>
+            )}
         </Card>
     );
 };
@@ -75,5 +84,6 @@ export default CashBalanceCard;
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.xs, paddingVertical: SPACING.md },
-    figures: { flexDirection: "row" },
+    figures: { flexDirection: "row", alignItems: "flex-end" },
+    formula: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
 });

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import AmountField from "../../Components/AmountField";
 import Card from "../../Components/Card";
 import FormBody from "../../Components/FormBody";
+import { layout } from "../../Components/layoutStyles";
 import ListCard from "../../Components/ListCard";
 import ListRow from "../../Components/ListRow";
 import ScrollPage from "../../Components/ScrollPage";
+import { SPACING } from "../../Config/theme";
 import {
     calculateCountedAmount,
     cashCountSchema,
@@ -16,6 +19,7 @@ import {
 import { parseInteger } from "../../Domain/parsing";
 import { useSaveCashCount } from "../../Hooks/mutations";
 import { useForm } from "../../Hooks/useForm";
+import { useLayout } from "../../Hooks/useLayout";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import CashBalanceCard from "./CashBalanceCard";
 import DenominationRow from "./DenominationRow";
@@ -36,6 +40,7 @@ const listInitialEntries = ({ cashCounts, countedAmount }, currency) => {
 const CashCountForm = ({ eventId, cashBalance, onFinish }) => {
     const { t, currency, formatAmount, formatSignedAmount } = useLocalizer();
     const navigation = useNavigation();
+    const { isFlat } = useLayout();
     const saveCashCount = useSaveCashCount();
     const [isEditingOpeningCash, setIsEditingOpeningCash] = useState(false);
     const form = useForm({
@@ -50,15 +55,19 @@ const CashCountForm = ({ eventId, cashBalance, onFinish }) => {
     }));
     const getQuantityField = index => form.getField(`entries[${index}].quantity`);
 
+    // The balance stays in view while counting, where the keyboard leaves room for it.
+    const balanceCard = (
+        <CashBalanceCard
+            cashBalance={cashBalance}
+            countedAmount={calculateCountedAmount(entries.filter(entry => entry.quantity !== null))}
+        />
+    );
+
     return (
         <FormBody form={form} submitLabel={t("reconciliation.saveCount")}>
+            {!isFlat && <View style={[layout.page, styles.pinned]}>{balanceCard}</View>}
             <ScrollPage>
-                <CashBalanceCard
-                    cashBalance={cashBalance}
-                    countedAmount={calculateCountedAmount(
-                        entries.filter(entry => entry.quantity !== null),
-                    )}
-                />
+                {isFlat && balanceCard}
                 {isYen(currency) ? (
                     <ListCard>
                         {entries.map((entry, index) => (
@@ -104,3 +113,7 @@ const CashCountForm = ({ eventId, cashBalance, onFinish }) => {
 };
 
 export default CashCountForm;
+
+const styles = StyleSheet.create({
+    pinned: { paddingTop: SPACING.md, zIndex: 1 },
+});

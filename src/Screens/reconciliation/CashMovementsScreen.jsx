@@ -6,7 +6,7 @@ import EmptyState from "../../Components/EmptyState";
 import IconButton from "../../Components/IconButton";
 import ListCard from "../../Components/ListCard";
 import ListRow from "../../Components/ListRow";
-import Note from "../../Components/Note";
+import PageNote from "../../Components/PageNote";
 import ScrollPage from "../../Components/ScrollPage";
 import { useDeleteCashMovement } from "../../Hooks/mutations";
 import { useLocalizer } from "../../Hooks/useLocalizer";
@@ -50,7 +50,7 @@ const CashMovementsScreen = ({ route }) => {
             ) : (
                 <ScrollPage>
                     <ListCard>{cashMovements.map(renderMovement)}</ListCard>
-                    <Note>{t("reconciliation.cashMovementHint")}</Note>
+                    <PageNote>{t("reconciliation.cashMovementHint")}</PageNote>
                 </ScrollPage>
             )}
             <BottomBar>

@@ -1,5 +1,5 @@
 import EmptyState from "../../Components/EmptyState";
-import Note from "../../Components/Note";
+import PageNote from "../../Components/PageNote";
 import ScrollPage from "../../Components/ScrollPage";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import ConsignorCard from "./ConsignorCard";
@@ -29,7 +29,7 @@ const ConsignmentScreen = ({ route }) => {
                                 consignor={consignor}
                             />
                         ))}
-                        <Note>{t("reconciliation.consignmentHint")}</Note>
+                        <PageNote>{t("reconciliation.consignmentHint")}</PageNote>
                     </ScrollPage>
                 )
             }

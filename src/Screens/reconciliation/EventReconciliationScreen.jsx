@@ -3,7 +3,7 @@ import BottomBar from "../../Components/BottomBar";
 import Button from "../../Components/Button";
 import ListCard from "../../Components/ListCard";
 import ListRow from "../../Components/ListRow";
-import Note from "../../Components/Note";
+import PageNote from "../../Components/PageNote";
 import Notice from "../../Components/Notice";
 import ScrollPage from "../../Components/ScrollPage";
 import SectionTitle from "../../Components/SectionTitle";
@@ -40,6 +40,7 @@ const EventReconciliationScreen = ({ navigation, route }) => {
                 <ListCard>
                     <ListRow
                         icon="export-variant"
+                        iconTone={report.hasSales ? "tonal" : "neutral"}
                         title={t("export.title")}
                         description={t(
                             report.hasSales
@@ -58,7 +59,7 @@ const EventReconciliationScreen = ({ navigation, route }) => {
                     />
                     <BackupRow />
                 </ListCard>
-                <Note>{t("backup.onlyOnDevice")}</Note>
+                <PageNote>{t("backup.onlyOnDevice")}</PageNote>
             </ScrollPage>
             <BottomBar>
                 <Button label={t("common.done")} onPress={navigation.goBack} />

@@ -1,7 +1,7 @@
 import FormBody from "../../Components/FormBody";
 import ListCardItem from "../../Components/ListCardItem";
 import ListPage from "../../Components/ListPage";
-import Note from "../../Components/Note";
+import PageNote from "../../Components/PageNote";
 import { parseInteger } from "../../Domain/parsing";
 import { stockEntriesSchema } from "../../Domain/stockMovements";
 import { useAdjustStockToCount, useSaveStockCounts } from "../../Hooks/mutations";
@@ -56,7 +56,7 @@ const StockCountForm = ({ eventId, stockCounts, onFinish }) => {
             <ListPage
                 items={stockCounts}
                 getKey={entry => entry.product.id}
-                header={<Note>{t("reconciliation.stockCountHint")}</Note>}
+                header={<PageNote>{t("reconciliation.stockCountHint")}</PageNote>}
                 renderItem={renderRow}
             />
         </FormBody>

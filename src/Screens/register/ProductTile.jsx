@@ -13,10 +13,12 @@ import { useCoverDataUri } from "../../Hooks/queries";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { createThemedStyles } from "../../Hooks/useTheme";
 import { useCartStore } from "../../Stores/cartStore";
-import { CELL_PADDING } from "./gridLayout";
+import { CELL_PADDING, PRICE_ROW_HEIGHT } from "./gridLayout";
 import QuantityBadge from "./QuantityBadge";
 
 const LONG_PRESS_DELAY_MS = 450;
+/** The average width, with padding, of a character of the price and the remaining count. */
+const PRICE_ROW_CHARACTER_WIDTH = 8.8;
 
 const listFlags = ({ product, consignorName }, status, t) =>
     [
@@ -28,10 +30,10 @@ const listFlags = ({ product, consignorName }, status, t) =>
 
 const ProductTile = ({
     stockLevel,
+    tileWidth,
     tileHeight,
-    nameHeight,
+    fontScale,
     isLarge,
-    isNarrow,
     onPress,
     onLongPress,
 }) => {
@@ -46,10 +48,17 @@ const ProductTile = ({
     const flags = listFlags(stockLevel, status, t);
     const price = formatAmount(product.price);
     const remaining = { quantity: formatCount(remainingCount) };
+    const fitsBesidePrice = text =>
+        (price.length + text.length) * PRICE_ROW_CHARACTER_WIDTH * fontScale <= tileWidth;
+    const fullRemaining = t("register.remaining", remaining);
+    const shownRemaining = fitsBesidePrice(fullRemaining)
+        ? fullRemaining
+        : t("register.remainingShort", remaining);
+    const priceRowCount = fitsBesidePrice(shownRemaining) ? 1 : 2;
     const labelParts = [
         product.name,
         price,
-        hasCount && t("register.remaining", remaining),
+        hasCount && fullRemaining,
         ...flags,
         cartQuantity > 0 && t("register.inCart", { count: cartQuantity }),
     ];
@@ -80,7 +89,9 @@ const ProductTile = ({
                         coverUri={coverUri}
                         isLarge={isLarge}
                         isFaded={status === "soldOut"}
-                        nameHeight={nameHeight}
+                        width={tileWidth}
+                        height={tileHeight - priceRowCount * PRICE_ROW_HEIGHT * fontScale}
+                        fontScale={fontScale}
                     />
                     <View style={styles.priceRow}>
                         <Typography
@@ -93,10 +104,7 @@ const ProductTile = ({
                         {hasCount && (
                             <Badge
                                 tone={STOCK_STATUS_TONES[status]}
-                                label={t(
-                                    isNarrow ? "register.remainingShort" : "register.remaining",
-                                    remaining,
-                                )}
+                                label={shownRemaining}
                                 style={styles.remaining}
                             />
                         )}

@@ -54,6 +54,7 @@ const SaleReceipt = ({ sale }) => {
                         key={line.id}
                         product={line.product}
                         title={line.nameSnapshot}
+                        lineLimit={0}
                         description={`${line.free ? t("sales.freeLine") : formatAmount(line.unitPrice)} × ${line.quantity}`}
                         value={formatAmount(calculateLineTotal(line))}
                     />

@@ -1,7 +1,7 @@
 import FormBody from "../../Components/FormBody";
 import ListCardItem from "../../Components/ListCardItem";
 import ListPage from "../../Components/ListPage";
-import Note from "../../Components/Note";
+import PageNote from "../../Components/PageNote";
 import ProductCountRow from "../../Components/ProductCountRow";
 import { stockEntriesSchema } from "../../Domain/stockMovements";
 import { useSetBroughtCounts } from "../../Hooks/mutations";
@@ -43,7 +43,7 @@ const CarryOverForm = ({
                 isDirty={form.isDirty}
                 onSelect={onSelectSource}
             />
-            <Note>{t("stock.carryOverHint")}</Note>
+            <PageNote>{t("stock.carryOverHint")}</PageNote>
         </>
     );
 

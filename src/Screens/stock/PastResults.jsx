@@ -1,12 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { layout } from "../../Components/layoutStyles";
 import Note from "../../Components/Note";
-import { TEXT_VARIANTS } from "../../Config/theme";
+import { RADII, SPACING, TEXT_VARIANTS } from "../../Config/theme";
 import { formatLocalTime } from "../../Domain/dates";
 import { formatCount } from "../../Domain/formatting";
 import { useProductHistory } from "../../Hooks/queries";
 import { useLayout } from "../../Hooks/useLayout";
 import { useLocalizer } from "../../Hooks/useLocalizer";
+import { createThemedStyles } from "../../Hooks/useTheme";
 
 const RESULT_COUNT = 3;
 
@@ -22,6 +23,7 @@ const describeResult = ({ soldCount, stockedCount, sellOutSale }, t) => {
 
 /** The product's last results in other events. Its height is constant, so the keypad stays put. */
 const PastResults = ({ eventId, productId }) => {
+    const styles = useStyles();
     const { t } = useLocalizer();
     const { fontScale } = useLayout();
     const { data: history } = useProductHistory(productId);
@@ -32,7 +34,10 @@ const PastResults = ({ eventId, productId }) => {
         <View
             style={[
                 styles.results,
-                { minHeight: RESULT_COUNT * TEXT_VARIANTS.caption.lineHeight * fontScale },
+                {
+                    minHeight:
+                        RESULT_COUNT * TEXT_VARIANTS.caption.lineHeight * fontScale + SPACING.sm,
+                },
             ]}
         >
             {results?.length === 0 && <Note align="center">{t("stock.noPastResults")}</Note>}
@@ -40,13 +45,15 @@ const PastResults = ({ eventId, productId }) => {
                 <View
                     key={result.event.id}
                     accessible
-                    aria-label={`${result.event.name}${describeResult(result, t)}`}
-                    style={styles.result}
+                    aria-label={`${result.event.name}: ${describeResult(result, t)}`}
+                    style={layout.row}
                 >
-                    <Note numberOfLines={1} style={layout.shrink}>
+                    <Note color="onSurface" numberOfLines={1} style={layout.fill}>
                         {result.event.name}
                     </Note>
-                    <Note>{describeResult(result, t)}</Note>
+                    <Note weight="semiBold" color="onPrimaryContainer">
+                        {describeResult(result, t)}
+                    </Note>
                 </View>
             ))}
         </View>
@@ -55,7 +62,11 @@ const PastResults = ({ eventId, productId }) => {
 
 export default PastResults;
 
-const styles = StyleSheet.create({
-    results: { justifyContent: "center" },
-    result: { flexDirection: "row" },
-});
+const useStyles = createThemedStyles(colors => ({
+    results: {
+        justifyContent: "center",
+        paddingHorizontal: SPACING.md,
+        borderRadius: RADII.control,
+        backgroundColor: colors.primaryContainer,
+    },
+}));

@@ -53,7 +53,7 @@ const StockSummary = ({ stockLevel, setContents, onPress }) => {
             <ProductThumbnail product={product} />
             <View style={layout.fill}>
                 <View style={layout.wrap}>
-                    <Typography weight="semiBold" style={layout.shrink}>
+                    <Typography weight="semiBold" numberOfLines={3} style={layout.shrink}>
                         {product.name}
                     </Typography>
                     {badges.map(badge => (

@@ -18,6 +18,7 @@ export default {
     price: "Price",
     category: "Category",
     newCategory: "New",
+    newCategoryName: "New category name",
     books: "Books",
     goods: "Goods",
     colorTag: "Colour tag",

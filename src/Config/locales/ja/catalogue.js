@@ -17,6 +17,7 @@ export default {
     price: "価格",
     category: "カテゴリ",
     newCategory: "新規",
+    newCategoryName: "新しいカテゴリ名",
     books: "本",
     goods: "グッズ",
     colorTag: "カラータグ",

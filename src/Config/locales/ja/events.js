@@ -28,7 +28,7 @@ export default {
     switchConfirm: "終了して開始",
     cartWillBeDiscarded: "会計途中のカートは破棄されます。",
     delete: "イベントを削除",
-    undeletableTitle: "このイベントは削除できません",
+    undeletableTitle: "削除できないイベントです",
     deleteWithRecords: "この操作は元に戻せません。次の記録も削除されます。",
     records: {
         stockMovements: "在庫の記録 {{count}}件",

@@ -19,7 +19,7 @@ export default {
     language: "言語",
     data: "データ",
     about: "このアプリについて",
-    aboutDescription: "効果音・ライセンス・プライバシー",
+    aboutDescription: "クレジット・プライバシー",
     version: "バージョン {{version}}",
     privacy: "プライバシー",
     privacyText:

@@ -15,7 +15,7 @@ import { useCartActions } from "../useCartActions";
 
 const CartLineRow = ({ line, onEditPrice }) => {
     const { t, formatAmount } = useLocalizer();
-    const { isNarrow } = useLayout();
+    const { isNarrow, isFlat } = useLayout();
     const { stepQuantity, toggleFree } = useCartActions();
     const { product, isFree, quantity, priceOverride } = line;
     const { name } = product;
@@ -23,7 +23,7 @@ const CartLineRow = ({ line, onEditPrice }) => {
     const isRepriced = !isFree && priceOverride !== null;
     return (
         <View style={layout.row}>
-            {!isNarrow && <ProductThumbnail product={product} />}
+            {!isNarrow && !isFlat && <ProductThumbnail product={product} />}
             <View style={styles.details}>
                 <Typography variant="label" numberOfLines={2} style={styles.name}>
                     {name}
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         alignItems: "center",
         gap: 2,
-        minWidth: 56,
+        minWidth: 64,
         minHeight: SIZES.touchTarget,
     },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Notice from "../../../Components/Notice";
 import { RANGES } from "../../../Config/limits";
-import { SHADOWS, SPACING } from "../../../Config/theme";
+import { RADII, SHADOWS, SPACING } from "../../../Config/theme";
 import { getLatestAdultBirthDate } from "../../../Domain/ageCheck";
 import { getTodayIsoDate } from "../../../Domain/dates";
 import { useAnnouncement } from "../../../Hooks/useAnnouncement";
@@ -47,10 +47,12 @@ const CartNotices = ({ checkout, style }) => {
         return null;
     }
     return (
-        <View style={[styles.notices, style]}>
-            {notices.map(notice => (
-                <Notice key={notice.icon} {...notice} style={styles.notice} />
-            ))}
+        <View style={[styles.layer, style]}>
+            <View style={styles.box}>
+                {notices.map(notice => (
+                    <Notice key={notice.icon} {...notice} style={styles.notice} />
+                ))}
+            </View>
         </View>
     );
 };
@@ -58,6 +60,7 @@ const CartNotices = ({ checkout, style }) => {
 export default CartNotices;
 
 const styles = StyleSheet.create({
-    notices: { gap: SPACING.xs, pointerEvents: "none" },
-    notice: { boxShadow: SHADOWS.card },
+    layer: { pointerEvents: "none" },
+    box: { borderRadius: RADII.control, boxShadow: SHADOWS.floating, overflow: "hidden" },
+    notice: { gap: 6, paddingHorizontal: SPACING.sm, paddingVertical: 5, borderRadius: 0 },
 });

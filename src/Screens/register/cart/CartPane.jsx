@@ -1,5 +1,6 @@
 import { ScrollView, View } from "react-native";
 import Divider from "../../../Components/Divider";
+import EmptyState from "../../../Components/EmptyState";
 import Keypad from "../../../Components/Keypad";
 import { layout } from "../../../Components/layoutStyles";
 import Typography from "../../../Components/Typography";
@@ -42,9 +43,9 @@ const CartPane = ({ checkout, width, onExpand, onComplete }) => {
                 <ClearCartButton isDisabled={isEmpty} />
                 <UndoButton isDisabled={!checkout.canUndo} />
             </View>
-            <ScrollView>
+            <ScrollView contentContainerStyle={layout.grow}>
                 {isEmpty && (
-                    <Typography color="onSurfaceVariant">{t("register.emptyCart")}</Typography>
+                    <EmptyState isInline icon="cart-outline" title={t("register.emptyCart")} />
                 )}
                 <CartLines lines={checkout.lines} />
             </ScrollView>

@@ -12,71 +12,84 @@ import { useLocalizer } from "../../../Hooks/useLocalizer";
 import { createThemedStyles } from "../../../Hooks/useTheme";
 
 /** The width of one digit of the total, in points. */
-const TOTAL_DIGIT_WIDTH = 46;
+const TOTAL_DIGIT_WIDTH = 48;
 
 /** The lines and the total, upside down for the buyer across the table. Any tap returns. */
 const CustomerDisplay = ({ checkout: { lines, total }, onClose }) => {
     const styles = useStyles();
     const { t, formatAmount } = useLocalizer();
-    const { width } = useLayout();
+    const { cardContentWidth } = useLayout();
     const { top, bottom, left, right } = useSafeAreaInsets();
     const totalText = formatAmount(total);
     useBackButton(onClose);
+
+    const renderLine = line => (
+        <View key={`${line.productId} ${line.isFree}`} style={layout.wideRow}>
+            <Typography
+                variant="title"
+                weight="medium"
+                color="onColor"
+                numberOfLines={2}
+                style={layout.fill}
+            >
+                {line.product.name}
+            </Typography>
+            <Typography variant="title" weight="regular" color="onColor">
+                {`× ${line.quantity}`}
+            </Typography>
+            <Typography
+                variant="amount"
+                color="onColor"
+                align="right"
+                fitLength={7}
+                style={styles.lineTotal}
+            >
+                {formatAmount(calculateLineTotal(line))}
+            </Typography>
+        </View>
+    );
+
     return (
         <Portal>
             <GradientBackground />
-            <ScrollView contentContainerStyle={layout.grow}>
-                <Pressable
-                    role="button"
-                    aria-label={`${t("common.total")} ${totalText}, ${t("register.tapToReturn")}`}
-                    onPress={onClose}
-                    style={[
-                        layout.grow,
-                        {
-                            paddingTop: top,
-                            paddingBottom: bottom,
-                            paddingLeft: left,
-                            paddingRight: right,
-                        },
-                    ]}
-                >
-                    <View style={styles.rotated}>
-                        <View style={styles.total}>
-                            <Typography variant="title" color="onColor">
-                                {t("common.total")}
-                            </Typography>
-                            <Typography
-                                variant="hero"
-                                color="onColor"
-                                fitLength={
-                                    (Math.min(width, SIZES.maxContentWidth) - 2 * SPACING.xl) /
-                                    TOTAL_DIGIT_WIDTH
-                                }
-                            >
-                                {totalText}
-                            </Typography>
-                        </View>
-                        {lines.map((line, index) => (
-                            <View key={index} style={layout.wideRow}>
-                                <Typography
-                                    variant="title"
-                                    weight="medium"
-                                    color="onColor"
-                                    style={layout.fill}
-                                >
-                                    {`${line.product.name} × ${line.quantity}`}
-                                </Typography>
-                                <Typography variant="amount" color="onColor" fitLength={9}>
-                                    {formatAmount(calculateLineTotal(line))}
-                                </Typography>
-                            </View>
-                        ))}
+            <Pressable
+                role="button"
+                aria-label={`${t("common.total")} ${totalText}, ${t("register.tapToReturn")}`}
+                onPress={onClose}
+                style={[
+                    layout.fill,
+                    {
+                        paddingTop: top,
+                        paddingBottom: bottom,
+                        paddingLeft: left,
+                        paddingRight: right,
+                    },
+                ]}
+            >
+                <View style={styles.rotated}>
+                    <View style={styles.total}>
+                        <Typography variant="title" color="onColor">
+                            {t("common.total")}
+                        </Typography>
+                        <Typography
+                            variant="hero"
+                            color="onColor"
+                            fitLength={cardContentWidth / TOTAL_DIGIT_WIDTH}
+                        >
+                            {totalText}
+                        </Typography>
                     </View>
-                    <Typography color="onColor" align="center" style={styles.hint}>
-                        {t("register.tapToReturn")}
-                    </Typography>
-                </Pressable>
-            </ScrollView>
+                    <ScrollView style={styles.lines}>
+                        {/* A ScrollView inside a Pressable scrolls only if a child takes the touch. */}
+                        <Pressable accessible={false} onPress={onClose} style={layout.stack}>
+                            {lines.map(renderLine)}
+                        </Pressable>
+                    </ScrollView>
+                </View>
+                <Typography color="onColor" align="center" style={styles.hint}>
+                    {t("register.tapToReturn")}
+                </Typography>
+            </Pressable>
         </Portal>
     );
 };
@@ -85,21 +98,22 @@ export default CustomerDisplay;
 
 const useStyles = createThemedStyles(colors => ({
     rotated: {
-        flexGrow: 1,
+        flex: 1,
         justifyContent: "center",
         alignSelf: "center",
         width: "100%",
         maxWidth: SIZES.maxContentWidth,
-        gap: SPACING.md,
-        padding: SPACING.xl,
+        gap: SPACING.lg,
+        padding: SPACING.lg,
         transform: [{ rotate: "180deg" }],
     },
     total: {
         alignItems: "center",
-        marginBottom: SPACING.sm,
         paddingBottom: SPACING.md,
         borderBottomWidth: 1,
         borderBottomColor: colors.onColor,
     },
+    lines: { flexGrow: 0 },
+    lineTotal: { minWidth: 84 },
     hint: { paddingBottom: SPACING.lg },
 }));

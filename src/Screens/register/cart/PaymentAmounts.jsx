@@ -111,7 +111,7 @@ const PaymentAmounts = ({ checkout }) => {
 export default PaymentAmounts;
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", paddingHorizontal: SPACING.xs },
+    row: { flexDirection: "row", gap: SPACING.xs, paddingHorizontal: SPACING.xs },
     inline: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, maxWidth: "100%" },
     received: { flex: 1, alignItems: "center" },
     change: { flex: 1, alignItems: "flex-end" },
