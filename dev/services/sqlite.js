@@ -1,4 +1,4 @@
-import { listFilePaths, moveFile } from "./opfs";
+import { deleteFile, listFilePaths, moveFile } from "./opfs";
 
 /** Returns a function that calls a method of `worker` and resolves to its result. */
 const createWorkerClient = worker => {
@@ -23,6 +23,12 @@ const createWorkerClient = worker => {
         });
 };
 
+const moveFiles = async (sourceDirectory, targetDirectory) => {
+    for (const path of await listFilePaths(sourceDirectory)) {
+        await moveFile(path, path.replace(sourceDirectory, targetDirectory));
+    }
+};
+
 /** The SQLite service on sqlite-wasm, with its files in `directory`. */
 export const createSqlite = directory => {
     // OPFS offers synchronous file access only to workers.
@@ -40,9 +46,11 @@ export const createSqlite = directory => {
         },
         renameDatabaseFiles: async () => {
             const targetDirectory = `${directory}-unreadable-${Date.now()}`;
-            for (const path of await listFilePaths(directory)) {
-                await moveFile(path, path.replace(directory, targetDirectory));
-            }
+            await moveFiles(directory, targetDirectory);
+            return async () => {
+                await Promise.all((await listFilePaths(directory)).map(deleteFile));
+                await moveFiles(targetDirectory, directory);
+            };
         },
     };
 };

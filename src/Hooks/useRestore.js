@@ -1,6 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { clearLastSale } from "../Stores/cartStore";
-import { showToast } from "../Stores/toastStore";
 import { readBackup, rebuildDatabase, restoreBackup } from "../Workflows/restore";
 import { COVERS_KEY } from "./queryClient";
 import { useRefreshAfterWrite } from "./useAction";
@@ -28,13 +27,5 @@ export const useRestoreBackup = () => {
     });
 };
 
-export const useRebuildDatabase = () => {
-    const playFeedback = usePlayFeedback();
-    return useWorkflow(rebuildDatabase, {
-        // RESTORE_FAILED would say that nothing changed, but the files may already be renamed.
-        onError: () => {
-            playFeedback("error");
-            showToast({ messageKey: "recovery.restoreFailed", tone: "error" });
-        },
-    });
-};
+export const useRebuildDatabase = () =>
+    useWorkflow(rebuildDatabase, { fallbackErrorCode: "RESTORE_FAILED" });

@@ -3,6 +3,7 @@ import {
     exists,
     LibraryDirectoryPath,
     moveFile,
+    unlink,
 } from "@dr.pogodin/react-native-fs";
 import { Platform } from "react-native";
 import SQLite from "react-native-sqlite-storage";
@@ -57,16 +58,32 @@ const openConnection = async () => {
     };
 };
 
-/** Moves the database files to a unique name. The caller closes any open connection first. */
-const renameDatabaseFiles = async () => {
-    const directory = getDatabaseDirectory();
-    const targetName = `hanpucho-unreadable-${createUuid()}.db`;
+/** Calls `callback(path, suffix)` for each existing file of the database called `name`. */
+const forEachDatabaseFile = async (name, callback) => {
     for (const suffix of DATABASE_FILE_SUFFIXES) {
-        const sourcePath = `${directory}/${DATABASE_NAME}${suffix}`;
-        if (await exists(sourcePath)) {
-            await moveFile(sourcePath, `${directory}/${targetName}${suffix}`);
+        const path = `${getDatabaseDirectory()}/${name}${suffix}`;
+        if (await exists(path)) {
+            await callback(path, suffix);
         }
     }
+};
+
+const moveDatabaseFiles = (sourceName, targetName) =>
+    forEachDatabaseFile(sourceName, (path, suffix) =>
+        moveFile(path, `${getDatabaseDirectory()}/${targetName}${suffix}`),
+    );
+
+/**
+ * Moves the database files to a unique name. Resolves to a function that deletes any database
+ * created since and moves them back. The caller closes any open connection before each step.
+ */
+const renameDatabaseFiles = async () => {
+    const uniqueName = `hanpucho-unreadable-${createUuid()}.db`;
+    await moveDatabaseFiles(DATABASE_NAME, uniqueName);
+    return async () => {
+        await forEachDatabaseFile(DATABASE_NAME, path => unlink(path));
+        await moveDatabaseFiles(uniqueName, DATABASE_NAME);
+    };
 };
 
 export const createSqlite = () => ({ openConnection, renameDatabaseFiles });

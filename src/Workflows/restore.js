@@ -75,13 +75,25 @@ export const restoreBackup = async (services, { snapshot, onProgress = noop }) =
     await pruneAutomaticBackups(services).catch(noop);
 };
 
-/** Renames the files of a closed, unreadable database, and fills a new one with `snapshot`. */
-export const rebuildDatabase = async ({ sqlite }, { snapshot, onProgress }) => {
-    await sqlite.renameDatabaseFiles();
+const fillNewDatabase = async (sqlite, restoreParameters) => {
     const database = await openDatabase(sqlite);
     try {
-        await restoreSnapshot(database, { snapshot, onProgress });
+        await restoreSnapshot(database, restoreParameters);
     } finally {
         await database.close();
+    }
+};
+
+/**
+ * Renames the files of a closed, unreadable database, and fills a new one with `snapshot`. A failure
+ * puts the original files back, so that the next launch does not open an empty app.
+ */
+export const rebuildDatabase = async ({ sqlite }, { snapshot, onProgress }) => {
+    const undoRename = await sqlite.renameDatabaseFiles();
+    try {
+        await fillNewDatabase(sqlite, { snapshot, onProgress });
+    } catch (error) {
+        await undoRename();
+        throw error;
     }
 };

@@ -171,6 +171,17 @@ describe.each([
         });
     });
 
+    test("its result replaces a newer database with the renamed one", async () => {
+        const files = { [databasePath]: "original" };
+        const { sqlite } = loadAdapter({ platform, files });
+        const undoRename = await sqlite.renameDatabaseFiles();
+        Object.assign(files, { [databasePath]: "new", [`${databasePath}-journal`]: "new journal" });
+
+        await undoRename();
+
+        expect(files).toEqual({ [databasePath]: "original" });
+    });
+
     test("keeps the file of an earlier rename", async () => {
         const files = { [databasePath]: "first" };
         const { sqlite } = loadAdapter({ platform, files });

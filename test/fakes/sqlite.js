@@ -1,4 +1,4 @@
-import { existsSync, renameSync } from "node:fs";
+import { existsSync, renameSync, rmSync } from "node:fs";
 import Database from "better-sqlite3";
 
 const FILE_SUFFIXES = ["", "-wal", "-shm", "-journal"];
@@ -34,10 +34,19 @@ const createMemorySqlite = () => {
             close: async () => {},
         }),
         renameDatabaseFiles: async () => {
+            const renamedHandle = handle;
             handle = openHandle(":memory:");
+            return async () => {
+                handle = renamedHandle;
+            };
         },
     };
 };
+
+const moveFiles = (sourcePath, targetPath) =>
+    FILE_SUFFIXES.filter(suffix => existsSync(sourcePath + suffix)).forEach(suffix =>
+        renameSync(sourcePath + suffix, targetPath + suffix),
+    );
 
 const createFileSqlite = path => ({
     openConnection: async () => {
@@ -51,9 +60,11 @@ const createFileSqlite = path => ({
     },
     renameDatabaseFiles: async () => {
         const targetPath = `${path}.unreadable-${Date.now()}`;
-        FILE_SUFFIXES.filter(suffix => existsSync(path + suffix)).forEach(suffix =>
-            renameSync(path + suffix, targetPath + suffix),
-        );
+        moveFiles(path, targetPath);
+        return async () => {
+            FILE_SUFFIXES.forEach(suffix => rmSync(path + suffix, { force: true }));
+            moveFiles(targetPath, path);
+        };
     },
 });
 

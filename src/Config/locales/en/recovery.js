@@ -5,8 +5,6 @@ export default {
     },
     confirmMessage:
         "Hanpucho starts again from this backup. The unreadable data is set aside, not deleted.",
-    restoreFailed:
-        "The backup could not be restored. Nothing was deleted. Check the free space on this device and restore again.",
     diskFull: {
         title: "There is no space left on this device",
         message: "Your data is safe. Free up some space, then try again.",
