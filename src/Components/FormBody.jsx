@@ -9,7 +9,7 @@ import Note from "./Note";
 import SubmitButton from "./SubmitButton";
 
 /** The body of a screen that is one useForm `form`. Leaving it with unsaved edits asks first. */
-const FormBody = ({ form, submitLabel, children }) => {
+const FormBody = ({ form, submitLabel, secondaryButton, children }) => {
     const { t } = useLocalizer();
     const navigation = useNavigation();
     const [blockedAction, setBlockedAction] = useState(null);
@@ -31,7 +31,10 @@ const FormBody = ({ form, submitLabel, children }) => {
                         {t("validation.formRejected")}
                     </Note>
                 )}
-                <SubmitButton form={form} label={submitLabel} />
+                <View style={layout.row}>
+                    {secondaryButton}
+                    <SubmitButton form={form} label={submitLabel} style={layout.grow} />
+                </View>
             </BottomBar>
             {blockedAction && (
                 <DiscardDialog

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACING } from "../Config/theme";
+import { SIZES, SPACING } from "../Config/theme";
 import { useLayout } from "../Hooks/useLayout";
 import { createThemedStyles } from "../Hooks/useTheme";
 
@@ -23,7 +23,7 @@ const useStyles = createThemedStyles(colors => ({
         flexDirection: "row",
         alignItems: "center",
         gap: SPACING.xs,
-        height: 58,
+        height: SIZES.header,
         paddingHorizontal: SPACING.sm,
     },
     shortRow: { height: 52 },

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import GradientBackground from "./GradientBackground";
 import { layout } from "./layoutStyles";
-import Typography from "./Typography";
 import { RADII, SPACING } from "../Config/theme";
+import Typography from "./Typography";
 
 const describeFigure = ({ label, value, note }) => [label, value, note].filter(Boolean).join(" ");
 

@@ -15,7 +15,7 @@ const TOAST_TYPES = {
     error: { icon: "alert-circle", durationMs: 6000 },
 };
 
-/** It appears at the top, clear of the keyboard and the cart panel, and lets touches through. */
+/** It appears below the header, clear of the keyboard and the cart panel, and lets touches through. */
 const Toast = ({ toast: { messageKey, values, tone } }) => {
     const { t } = useLocalizer();
     const insets = useSafeAreaInsets();
@@ -30,7 +30,9 @@ const Toast = ({ toast: { messageKey, values, tone } }) => {
     }, [durationMs]);
 
     return (
-        <Animated.View style={[styles.layer, { top: insets.top + 6 }, entranceStyle]}>
+        <Animated.View
+            style={[styles.layer, { top: insets.top + SIZES.header + SPACING.xs }, entranceStyle]}
+        >
             <Notice
                 role="alert"
                 variant="body"

@@ -133,6 +133,7 @@ export const SHADOWS = {
 export const SIZES = {
     touchTarget: 44,
     button: 52,
+    header: 58,
     key: 48,
     keyGap: 6,
     maxContentWidth: 720,

@@ -7,16 +7,18 @@ import { useLocalizer } from "./useLocalizer";
 /**
  * A Formik form over a yup `schema`. `onSave(input, finish)` receives the cast values and calls
  * `finish` once they are stored, which calls `onFinish`; until then the input stays. A finished
- * form submits no more and may be left without a question.
+ * form submits no more and may be left without a question. `submit(followUp)` calls `followUp`
+ * in place of `onFinish`.
  */
 export const useForm = ({ schema, initialValues, onSave, onFinish }) => {
     const { t, currency } = useLocalizer();
     const isFinishedRef = useRef(false);
+    const followUpRef = useRef(onFinish);
     const schemaOptions = { abortEarly: false, context: { currency } };
 
-    const finish = () => {
+    const finishWith = followUp => {
         isFinishedRef.current = true;
-        onFinish();
+        followUp();
     };
 
     const formik = useFormik({
@@ -27,7 +29,9 @@ export const useForm = ({ schema, initialValues, onSave, onFinish }) => {
         },
         onSubmit: async values => {
             if (!isFinishedRef.current) {
-                await onSave(schema.cast(values, schemaOptions), finish);
+                await onSave(schema.cast(values, schemaOptions), () =>
+                    finishWith(followUpRef.current),
+                );
             }
         },
     });
@@ -52,7 +56,10 @@ export const useForm = ({ schema, initialValues, onSave, onFinish }) => {
         isRejected: formik.submitCount > 0 && !formik.isValid,
         isFinished: () => isFinishedRef.current,
         getField,
-        submit: formik.submitForm,
-        finish,
+        submit: (followUp = onFinish) => {
+            followUpRef.current = followUp;
+            return formik.submitForm();
+        },
+        finish: () => finishWith(onFinish),
     };
 };

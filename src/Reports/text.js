@@ -4,7 +4,7 @@ import getStringWidth from "string-width";
 import { createRow } from "./salesSections";
 
 // Widths are display columns, in which a full-width character counts as 2.
-const LINE_WIDTH = 64;
+export const LINE_WIDTH = 64;
 const MIN_NAME_WIDTH = 20;
 const COLUMN_GAP = 2;
 

@@ -55,6 +55,7 @@ test("acceptance check 1: a new event and a new product appear in their lists", 
     await pressButton(page, "Create event");
     await fillField(page, "Name", "Summer Fair");
     await pressButton(page, "Save");
+    await pressButton(page, "Event: Summer Fair, Planned");
     await expect(getRadio(page, /^Summer Fair, .+, Planned$/)).toBeVisible();
 
     await pressButton(page, "Back");

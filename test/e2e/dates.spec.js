@@ -49,6 +49,7 @@ test.describe("the event form", () => {
         await pressButton(page, /^Date: /);
         await fillField(page, "Date", "2027-12-30");
         await pressButton(page, "Save");
+        await pressButton(page, "Event: Winter Market, Planned");
 
         await expect(getRadio(page, "Winter Market, Dec 30, 2027, Planned")).toBeVisible();
     });

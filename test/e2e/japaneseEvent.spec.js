@@ -21,8 +21,8 @@ const addProducts = async page => {
     await pressButton(page, "頒布物を登録");
     for (const { name, price } of [BOOK, POSTCARD, CONSIGNED_BOOK]) {
         await pressButton(page, "頒布物を追加");
-        await fillField(page, "名前", name);
-        await fillField(page, "価格", price);
+        await fillField(page, "タイトル・品名", name);
+        await fillField(page, "頒布価格", price);
         await pressButton(page, "保存");
         await expect(page.getByRole("button", { name })).toBeVisible();
     }
@@ -34,7 +34,6 @@ const createEvent = async page => {
     await fillField(page, "イベント名", "夏の創作市");
     await fillField(page, "つり銭準備金", 5000);
     await pressButton(page, "保存");
-    await pressButton(page, "戻る");
 };
 
 const enterBroughtCounts = async page => {
@@ -102,8 +101,7 @@ const sellAndFixSale = async page => {
 };
 
 const closeEvent = async page => {
-    await pressButton(page, "イベント：夏の創作市, 開催中");
-    await pressButton(page, "頒布終了: 夏の創作市");
+    await pressButton(page, "頒布を終了してレジ締め");
     await pressButton(page, "頒布終了");
     await expect(page.getByRole("heading", { name: "レジ締め" })).toBeVisible();
 };

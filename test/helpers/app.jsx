@@ -5,8 +5,10 @@ import { openDatabase } from "../../src/Database/db";
 import { createFakeServices } from "../fakes/services";
 
 const PHONE_SIZE = { width: 390, height: 844 };
-/** Longer than the timers with which React Navigation ends a transition. */
-const FLUSH_DURATION_MS = 60;
+// React renders when an act ends, so each step of a chain of loads needs its own. Together they
+// outlast the timer with which React Navigation ends a transition.
+const FLUSH_STEP_COUNT = 6;
+const FLUSH_STEP_DURATION_MS = 12;
 
 /** Returns fake services and a connection to their database, for arranging and checking data. */
 export const createTestDevice = async overrides => {
@@ -15,8 +17,11 @@ export const createTestDevice = async overrides => {
 };
 
 /** Lets the writes, refetches and renders that are already under way finish. */
-export const flushUpdates = () =>
-    act(() => new Promise(resolve => setTimeout(resolve, FLUSH_DURATION_MS)));
+export const flushUpdates = async () => {
+    for (let step = 0; step < FLUSH_STEP_COUNT; step += 1) {
+        await act(() => new Promise(resolve => setTimeout(resolve, FLUSH_STEP_DURATION_MS)));
+    }
+};
 
 /** Launches the app on `services` and waits for its tabs. */
 export const renderApp = async (services, { windowSize = PHONE_SIZE } = {}) => {

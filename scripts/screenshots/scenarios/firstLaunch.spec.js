@@ -39,7 +39,7 @@ test("an event without products", async ({ app, eventNames }) => {
     await app.pressButton("events.create");
     await app.fillField("events.name", eventNames.summerFair);
     await app.pressButton("common.save");
-    await app.pressControl("radio", eventNames.summerFair);
+    await app.waitForText("events.open");
     await app.captureScreen("first-launch-event-created");
     await app.pressButton("events.open");
     await app.captureScreen("register-no-products");

@@ -1,5 +1,4 @@
 import escapeRegExp from "lodash/escapeRegExp";
-import { waitUntilIdle } from "./waitUntilIdle";
 
 const createPrefixPattern = prefix => new RegExp(`^${escapeRegExp(prefix)}`);
 
@@ -30,11 +29,7 @@ export const createControls = (page, t) => {
             await findControl("textbox", name).fill(String(count));
             await findControl("textbox", name).blur();
         },
-        searchProducts: async text => {
-            // FlashList throws when it loses a row whose layout event is still pending.
-            await waitUntilIdle(page);
-            await page.getByRole("searchbox").fill(text);
-        },
+        searchProducts: text => page.getByRole("searchbox").fill(text),
         /** Closes the top sheet, or a dialog that has only a Close button. */
         closeOverlay: () =>
             page

@@ -3,7 +3,7 @@ import { useAutomaticBackups } from "../../Hooks/useAutomaticBackups";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import ListCard from "../ListCard";
 import ListRow from "../ListRow";
-import Note from "../Note";
+import PageNote from "../PageNote";
 import QueryView from "../QueryView";
 import SectionTitle from "../SectionTitle";
 
@@ -34,9 +34,9 @@ const AutomaticBackupList = ({ onSelect }) => {
                                 />
                             )}
                         </ListCard>
-                        <Note>
+                        <PageNote>
                             {t("backup.automaticHint", { max: MAX_AUTOMATIC_BACKUP_COUNT })}
-                        </Note>
+                        </PageNote>
                     </>
                 )}
             </QueryView>

@@ -7,6 +7,8 @@ import ProgressBar from "../ProgressBar";
 import Table from "../Table";
 
 const COUNTED_TYPE_NAMES = ["events", "products", "sales"];
+/** The inner width of a dialog on the narrowest screen. */
+const TABLE_WIDTH = 246;
 
 /** `progress` is null until the restore runs. `currentCounts` is undefined when it is unknown. */
 const ConfirmRestoreDialog = ({
@@ -43,7 +45,7 @@ const ConfirmRestoreDialog = ({
                 icon="calendar-clock"
                 message={t("backup.savedAt", { time: formatDateTime({ at: exportedAt }) })}
             />
-            <Table section={section} />
+            <Table section={section} width={TABLE_WIDTH} />
             {progress !== null && <ProgressBar label={t("backup.restoring")} ratio={progress} />}
         </Dialog>
     );

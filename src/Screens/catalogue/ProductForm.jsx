@@ -1,7 +1,9 @@
 import { StyleSheet } from "react-native";
 import AmountField from "../../Components/AmountField";
+import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import FormBody from "../../Components/FormBody";
+import { layout } from "../../Components/layoutStyles";
 import ScrollPage from "../../Components/ScrollPage";
 import TextField from "../../Components/TextField";
 import { MAX_LENGTH } from "../../Config/limits";
@@ -35,7 +37,7 @@ const getStoredValues = product => ({
     lowThreshold: String(product.lowThreshold),
 });
 
-const ProductForm = ({ product, products, onFinish }) => {
+const ProductForm = ({ product, products, onAddAnother, onFinish }) => {
     const { t } = useLocalizer();
     const createProduct = useCreateProduct();
     const updateProduct = useUpdateProduct();
@@ -48,8 +50,18 @@ const ProductForm = ({ product, products, onFinish }) => {
                 : createProduct.run(input, finish),
         onFinish,
     });
+
+    const addAnotherButton = (
+        <Button
+            tone="tonal"
+            label={t("catalogue.saveAndAddAnother")}
+            onPress={() => form.submit(onAddAnother)}
+            style={[layout.grow, layout.shrink]}
+        />
+    );
+
     return (
-        <FormBody form={form}>
+        <FormBody form={form} secondaryButton={!product && addAnotherButton}>
             <ScrollPage>
                 <CoverCard
                     name={form.values.name}

@@ -1,3 +1,4 @@
+import CartDiscardNotice from "../../Components/CartDiscardNotice";
 import DeleteDialog from "../../Components/DeleteDialog";
 import Dialog from "../../Components/Dialog";
 import QueryErrorDialog from "../../Components/QueryErrorDialog";
@@ -5,7 +6,6 @@ import Typography from "../../Components/Typography";
 import { useDeleteEvent } from "../../Hooks/mutations";
 import { useEventUsage } from "../../Hooks/queries";
 import { useLocalizer } from "../../Hooks/useLocalizer";
-import CartDiscardNotice from "./CartDiscardNotice";
 
 const DeleteEventDialog = ({ event, onClose }) => {
     const { t } = useLocalizer();

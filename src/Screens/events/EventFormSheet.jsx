@@ -10,7 +10,7 @@ import { useLocalizer } from "../../Hooks/useLocalizer";
 import DateField from "./DateField";
 
 /** Edits `event`, or without one creates an event. */
-const EventFormSheet = ({ event, onClose }) => {
+const EventFormSheet = ({ event, onCreated, onClose }) => {
     const { t } = useLocalizer();
     const createEvent = useCreateEvent();
     const updateEvent = useUpdateEvent();
@@ -24,7 +24,10 @@ const EventFormSheet = ({ event, onClose }) => {
         onSave: (input, finish) =>
             event
                 ? updateEvent.run({ ...input, eventId: event.id }, finish)
-                : createEvent.run(input, finish),
+                : createEvent.run(input, () => {
+                      finish();
+                      onCreated?.();
+                  }),
         onFinish: onClose,
     });
     return (

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import CloseEventDialog from "../../Components/CloseEventDialog";
 import EmptyState from "../../Components/EmptyState";
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../../Components/FloatingButton";
 import ListPage from "../../Components/ListPage";
@@ -9,7 +10,6 @@ import { useOpenEvent, useSelectEvent } from "../../Hooks/mutations";
 import { useEventSummaries } from "../../Hooks/queries";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { useEventStore } from "../../Stores/eventStore";
-import CloseEventDialog from "./CloseEventDialog";
 import DeleteEventDialog from "./DeleteEventDialog";
 import EventCard from "./EventCard";
 import EventFormSheet from "./EventFormSheet";
@@ -22,8 +22,11 @@ const EventsScreen = ({ navigation, route }) => {
     const { selectedEvent, openEvent } = useEventStore();
     const selectAction = useSelectEvent();
     const openAction = useOpenEvent();
-    // The open sheet or dialog, as `{ name, event }`.
-    const [overlay, setOverlay] = useState(route.params?.shouldCreate ? { name: "form" } : null);
+    // The open sheet or dialog, as `{ name, event }`. With `shouldCreate`, a tab's guidance asked
+    // for the form, and saving it returns there for the next step.
+    const [overlay, setOverlay] = useState(
+        route.params?.shouldCreate ? { name: "form", onCreated: navigation.goBack } : null,
+    );
     const overlayProps = { event: overlay?.event, onClose: () => setOverlay(null) };
     const showCreateForm = () => setOverlay({ name: "form" });
     const showRegister = () => navigation.popTo("Tabs", { screen: "Register" });
@@ -71,7 +74,9 @@ const EventsScreen = ({ navigation, route }) => {
                     )
                 }
             </QueryView>
-            {overlay?.name === "form" && <EventFormSheet {...overlayProps} />}
+            {overlay?.name === "form" && (
+                <EventFormSheet {...overlayProps} onCreated={overlay.onCreated} />
+            )}
             {overlay?.name === "menu" && (
                 <EventMenuSheet
                     {...overlayProps}

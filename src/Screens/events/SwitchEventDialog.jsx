@@ -1,10 +1,10 @@
 import { useState } from "react";
+import CartDiscardNotice from "../../Components/CartDiscardNotice";
 import Dialog from "../../Components/Dialog";
 import { useOpenEvent } from "../../Hooks/mutations";
 import { useSaveAutomaticBackup } from "../../Hooks/useAutomaticBackups";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { useEventStore } from "../../Stores/eventStore";
-import CartDiscardNotice from "./CartDiscardNotice";
 
 /** Asks to close the open event in order to open `event`. */
 const SwitchEventDialog = ({ event, onOpened, onClose }) => {

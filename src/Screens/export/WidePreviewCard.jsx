@@ -5,7 +5,7 @@ import { RADII, SPACING } from "../../Config/theme";
 /** A card whose content keeps its own width and scrolls sideways. */
 const WidePreviewCard = ({ children }) => (
     <Card style={styles.card}>
-        <ScrollView horizontal>
+        <ScrollView horizontal persistentScrollbar>
             <View style={styles.content}>{children}</View>
         </ScrollView>
     </Card>

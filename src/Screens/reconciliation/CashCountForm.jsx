@@ -68,6 +68,20 @@ const CashCountForm = ({ eventId, cashBalance, onFinish }) => {
             {!isFlat && <View style={[layout.page, styles.pinned]}>{balanceCard}</View>}
             <ScrollPage>
                 {isFlat && balanceCard}
+                <ListCard>
+                    <ListRow
+                        icon="wallet-outline"
+                        title={t("events.openingCash")}
+                        value={formatAmount(cashBalance.openingCashAmount)}
+                        onPress={() => setIsEditingOpeningCash(true)}
+                    />
+                    <ListRow
+                        icon="swap-vertical"
+                        title={t("reconciliation.cashMovement")}
+                        value={formatSignedAmount(cashBalance.movementAmount)}
+                        onPress={() => navigation.navigate("CashMovements", { eventId })}
+                    />
+                </ListCard>
                 {isYen(currency) ? (
                     <ListCard>
                         {entries.map((entry, index) => (
@@ -86,20 +100,6 @@ const CashCountForm = ({ eventId, cashBalance, onFinish }) => {
                         />
                     </Card>
                 )}
-                <ListCard>
-                    <ListRow
-                        icon="wallet-outline"
-                        title={t("events.openingCash")}
-                        value={formatAmount(cashBalance.openingCashAmount)}
-                        onPress={() => setIsEditingOpeningCash(true)}
-                    />
-                    <ListRow
-                        icon="swap-vertical"
-                        title={t("reconciliation.cashMovement")}
-                        value={formatSignedAmount(cashBalance.movementAmount)}
-                        onPress={() => navigation.navigate("CashMovements", { eventId })}
-                    />
-                </ListCard>
             </ScrollPage>
             {isEditingOpeningCash && (
                 <OpeningCashSheet

@@ -18,12 +18,14 @@ import ReconciliationSteps from "./ReconciliationSteps";
 const EventReconciliationScreen = ({ navigation, route }) => {
     const localizer = useLocalizer();
     const { t } = localizer;
+    const { isJustClosed } = route.params;
+    const showStats = () => navigation.popTo("Tabs", { screen: "Stats" });
     useBackupOnUnmount("reconciled");
 
     const renderReport = report => (
         <>
             <ScrollPage>
-                {route.params.isJustClosed && (
+                {isJustClosed && (
                     <Notice
                         tone="success"
                         icon="check-circle"
@@ -62,7 +64,10 @@ const EventReconciliationScreen = ({ navigation, route }) => {
                 <PageNote>{t("backup.onlyOnDevice")}</PageNote>
             </ScrollPage>
             <BottomBar>
-                <Button label={t("common.done")} onPress={navigation.goBack} />
+                <Button
+                    label={t("common.done")}
+                    onPress={isJustClosed ? showStats : navigation.goBack}
+                />
             </BottomBar>
         </>
     );

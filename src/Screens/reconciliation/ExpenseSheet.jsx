@@ -76,7 +76,11 @@ const ExpenseSheet = ({ eventId, expense, onClose }) => {
                     ))}
                 </View>
             </Field>
-            <AmountField label={t("common.amount")} {...form.getField("amount")} />
+            <AmountField
+                autoFocus={!expense}
+                label={t("common.amount")}
+                {...form.getField("amount")}
+            />
             <TextField isOptional label={t("common.note")} {...form.getField("note")} />
             {isDeleting && (
                 <DeleteDialog

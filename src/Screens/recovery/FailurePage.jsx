@@ -19,6 +19,7 @@ const FailurePage = ({ failureName, icon, onRetry, children }) => {
                 <EmptyState
                     isInline
                     icon={icon}
+                    tone="warning"
                     title={t(`recovery.${failureName}.title`)}
                     message={t(`recovery.${failureName}.message`)}
                     actionLabel={t("common.retry")}

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { FIXED_SCROLL_OFFSET } from "../../Components/ListPage";
 import NoSearchResults from "../../Components/NoSearchResults";
 import { useLayout } from "../../Hooks/useLayout";
+import CloseEventButton from "./CloseEventButton";
 import { GRID_PADDING, layOutGrid } from "./gridLayout";
 import ProductTile from "./ProductTile";
 import QuantitySheet from "./QuantitySheet";
@@ -42,7 +43,12 @@ const ProductGrid = ({ event, stockLevels, productCount, filterKey }) => {
                     />
                 )}
                 ListEmptyComponent={NoSearchResults}
-                ListFooterComponent={<RecentSales event={event} />}
+                ListFooterComponent={
+                    <>
+                        <RecentSales event={event} />
+                        <CloseEventButton event={event} />
+                    </>
+                }
                 keyboardShouldPersistTaps="always"
                 maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
                 contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Badge from "../../Components/Badge";
+import Icon from "../../Components/Icon";
 import { layout } from "../../Components/layoutStyles";
 import Note from "../../Components/Note";
 import ProductThumbnail from "../../Components/ProductThumbnail";
@@ -82,6 +83,11 @@ const StockSummary = ({ stockLevel, setContents, onPress }) => {
                     {t("stock.remaining")}
                 </Note>
             </View>
+            {onPress && (
+                <View style={styles.chevron}>
+                    <Icon name="chevron-right" size={18} />
+                </View>
+            )}
         </Container>
     );
 };
@@ -90,5 +96,6 @@ export default StockSummary;
 
 const styles = StyleSheet.create({
     remaining: { alignItems: "flex-end" },
+    chevron: { marginLeft: -10, marginRight: -6 },
     remainingLabel: { marginTop: -3 },
 });

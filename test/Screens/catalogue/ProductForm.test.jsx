@@ -20,6 +20,16 @@ const launchFilledForm = async (services, { name = "Vol.4", price = "500" } = {}
     await fillField("Price", price);
 };
 
+test("Save and add next stores the product and empties the form", async () => {
+    const { services, database } = await createTestDevice();
+    await launchFilledForm(services);
+
+    await pressControl("Save and add next");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
+    expect(await listProducts(database)).toMatchObject([{ name: "Vol.4", price: 500 }]);
+});
+
 describe("input", () => {
     test("the name is stored as typed and the price is read as people type it", async () => {
         const { services, database } = await createTestDevice();

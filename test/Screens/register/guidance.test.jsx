@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { closeEvent } from "../../../src/Api/events";
-import { createTestDevice, pressControl } from "../../helpers/app";
+import { createTestDevice, fillField, pressControl } from "../../helpers/app";
 import {
     createOpenEvent,
     createPlannedEvent,
@@ -24,6 +24,18 @@ test("without an event, the button opens the form for a new one", async () => {
     await pressButtons("Create event");
 
     expect(queryHeading("New event")).toBeOnTheScreen();
+});
+
+test("saving the new event returns to the guidance, which offers to open it", async () => {
+    const { services } = await createTestDevice();
+    await renderRegister(services);
+    await pressButtons("Create event");
+    await fillField("Name", "Summer Fair");
+
+    await pressButtons("Save");
+
+    expect(queryHeading("Open an event to start selling")).toBeOnTheScreen();
+    expect(getButton("Open event")).toBeOnTheScreen();
 });
 
 describe("with a planned event", () => {

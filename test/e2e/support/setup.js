@@ -25,7 +25,8 @@ export const createOpenEvent = async (page, products) => {
     await pressButton(page, "Create event");
     await fillField(page, "Name", "Summer Fair");
     await pressButton(page, "Save");
-    await pressButton(page, "Open event: Summer Fair");
+    await openTab(page, "Register");
+    await pressButton(page, "Open event");
 };
 
 export const setBroughtCount = async (page, { name, broughtCount }) => {

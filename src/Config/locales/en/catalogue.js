@@ -4,6 +4,8 @@ export default {
     emptyMessage:
         "Put your books, goods and sets in the catalogue once, and use them at every event.",
     addProduct: "Add product",
+    saveAndAddAnother: "Save and add next",
+    productAdded: "Product added",
     editProduct: "Edit product",
     noCategory: "No category",
     reorder: "Reorder",

@@ -15,6 +15,7 @@ export default {
     setQuantity: "Set quantity",
     recentSales: "Recent sales",
     seeAll: "See all",
+    finishSelling: "Finish selling",
     cart: "Cart",
     emptyCart: "Tap a product to start a sale",
     itemCount_one: "{{count}} item",

@@ -7,10 +7,10 @@ export default {
     neverSaved: "まだバックアップしていません",
     restore: "復元",
     chooseFile: "バックアップファイルを選ぶ",
-    chooseFileDescription: "内容を確認してから復元できます。",
+    chooseFileDescription: "復元前に内容を確認できます",
     checking: "ファイルを確認中",
     automatic: "自動バックアップ",
-    noAutomatic: "自動バックアップはまだありません",
+    noAutomatic: "自動バックアップなし",
     automaticHint:
         "頒布終了時、レジ締めの後、復元の前に保存されます。最新の{{max}}件がこの端末に残ります。",
     triggers: {
@@ -30,7 +30,7 @@ export default {
     confirmMessage:
         "今のデータはすべて置き換わります。その前に、今のデータを自動バックアップに保存します。",
     savedAt: "{{time}} に保存",
-    inBackup: "復元後",
+    inBackup: "バックアップ",
     current: "現在",
     records: {
         events: "イベント",

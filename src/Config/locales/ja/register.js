@@ -1,7 +1,7 @@
 export default {
     title: "レジ",
     openEventTitle: "頒布を開始するとレジが使えます",
-    setupMessage: "3ステップで準備完了です。",
+    setupMessage: "準備は3ステップです。",
     enterBrought: "搬入数を入力",
     otherEventOpen: "いまは「{{name}}」が開催中です。",
     switchToOpenEvent: "開催中のイベントに切り替える",
@@ -15,6 +15,7 @@ export default {
     setQuantity: "数量を指定",
     recentSales: "最近の会計",
     seeAll: "すべて見る",
+    finishSelling: "頒布を終了してレジ締め",
     cart: "カート",
     emptyCart: "頒布物をタップして会計を開始",
     itemCount: "{{count}}点",

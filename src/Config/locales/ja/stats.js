@@ -5,7 +5,7 @@ export default {
     noEventSales: "このイベントの会計はまだありません",
     showAllEvents: "全イベントを見る",
     peak: "ピーク {{hour}} · {{amount}}",
-    unitsPerItem: "頒布物別の頒布数",
+    unitsPerItem: "頒布数の内訳",
     tapForHistory: "タップで過去の実績",
     sortBy: "{{column}}で並べ替え",
     sorted: {
@@ -13,7 +13,7 @@ export default {
         desc: "{{column}}、降順",
     },
     productHistory: "イベントごとの実績",
-    sold: "{{sold}}部を頒布",
-    soldOfStocked: "{{stocked}}部中{{sold}}部を頒布",
+    sold: "{{sold}}点を頒布",
+    soldOfStocked: "{{stocked}}点中{{sold}}点を頒布",
     soldOutAt: "{{time}} 完売",
 };

@@ -83,7 +83,7 @@ const PaymentAmounts = ({ checkout }) => {
                     {isShort ? (
                         <Typography
                             weight="semiBold"
-                            color="warning"
+                            color={receivedAmount === 0 ? "onSurfaceVariant" : "warning"}
                             fitLength={fitLength * 1.7}
                             style={layout.shrink}
                         >

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import Dialog from "../../Components/Dialog";
-import { useCloseEvent } from "../../Hooks/mutations";
-import { useSaveAutomaticBackup } from "../../Hooks/useAutomaticBackups";
-import { useLocalizer } from "../../Hooks/useLocalizer";
+import { useCloseEvent } from "../Hooks/mutations";
+import { useSaveAutomaticBackup } from "../Hooks/useAutomaticBackups";
+import { useLocalizer } from "../Hooks/useLocalizer";
 import CartDiscardNotice from "./CartDiscardNotice";
+import Dialog from "./Dialog";
 
 const CloseEventDialog = ({ event, onClose }) => {
     const { t } = useLocalizer();

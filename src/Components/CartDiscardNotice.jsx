@@ -1,6 +1,6 @@
-import Notice from "../../Components/Notice";
-import { useLocalizer } from "../../Hooks/useLocalizer";
-import { useCartStore } from "../../Stores/cartStore";
+import { useLocalizer } from "../Hooks/useLocalizer";
+import { useCartStore } from "../Stores/cartStore";
+import Notice from "./Notice";
 
 const CartDiscardNotice = () => {
     const { t } = useLocalizer();
