@@ -45,7 +45,7 @@ const CashBalanceCard = ({
             t(movementAmount > 0 ? "reconciliation.plusCashIn" : "reconciliation.minusCashOut", {
                 amount: formatAmount(Math.abs(movementAmount)),
             }),
-    ];
+    ].filter(Boolean);
     return (
         <Card style={styles.card}>
             <View style={styles.figures}>
@@ -70,8 +70,8 @@ const CashBalanceCard = ({
                 ))}
             </View>
             {!isShort && (
-                <View style={styles.formula}>
-                    {formulaTerms.filter(Boolean).map(term => (
+                <View accessible aria-label={formulaTerms.join(" ")} style={styles.formula}>
+                    {formulaTerms.map(term => (
                         <Note key={term}>{term}</Note>
                     ))}
                 </View>

@@ -130,6 +130,7 @@ describe("event status", () => {
             await pressControl("Close event");
 
             await pressControl("Done");
+            await pressControl(/^Event: /);
 
             expect(await screen.findByRole("radio")).toHaveAccessibleName(
                 "Summer Fair, Aug 15, 2027, Closed",

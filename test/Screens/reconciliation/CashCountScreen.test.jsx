@@ -46,7 +46,7 @@ describe("expected cash", () => {
 
         expect(await screen.findByLabelText("Expected ¥2,700")).toBeOnTheScreen();
         expect(
-            screen.getByText("Starting change ¥3,000 + cash sales ¥400 − cash out ¥700"),
+            screen.getByLabelText("Starting change ¥3,000 + cash sales ¥400 − cash out ¥700"),
         ).toBeOnTheScreen();
     });
 

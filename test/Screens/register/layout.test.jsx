@@ -61,7 +61,7 @@ describe("the customer display", () => {
             within(content)
                 .getAllByRole("text")
                 .map(text => text.props.children),
-        ).toEqual(["Total", "¥1,300", "Vol.3 × 2", "¥1,000", "Postcard × 1", "¥300"]);
+        ).toEqual(["Total", "¥1,300", "Vol.3", "× 2", "¥1,000", "Postcard", "× 1", "¥300"]);
         expect(listTileNames()).toEqual([]);
     });
 
