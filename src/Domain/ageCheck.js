@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { ISO_DATE_FORMAT } from "./dates";
 
 const ADULT_AGE = 18;
 const REIWA_START_DATE = "2019-05-01";
@@ -9,7 +10,7 @@ export const getLatestAdultBirthDate = isoDate => {
     const birthDate = dayjs(isoDate).subtract(ADULT_AGE, "year");
     const era = birthDate.isBefore(REIWA_START_DATE) ? "heisei" : "reiwa";
     return {
-        isoDate: birthDate.format("YYYY-MM-DD"),
+        isoDate: birthDate.format(ISO_DATE_FORMAT),
         era,
         eraYear: birthDate.year() - ERA_START_YEARS[era] + 1,
     };

@@ -3,7 +3,7 @@ import utc from "dayjs/plugin/utc";
 
 dayjs.extend(utc);
 
-const ISO_DATE_FORMAT = "YYYY-MM-DD";
+export const ISO_DATE_FORMAT = "YYYY-MM-DD";
 const MILLISECONDS_PER_MINUTE = 60_000;
 
 const DATE_FORMATS = {

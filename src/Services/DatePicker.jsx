@@ -2,10 +2,11 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import dayjs from "dayjs";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
+import { ISO_DATE_FORMAT } from "../Domain/dates";
 
 // The native pickers use the device's time zone, whereas new Date("YYYY-MM-DD") parses as UTC.
 const parseIsoDate = isoDate => dayjs(isoDate).toDate();
-const formatIsoDate = date => dayjs(date).format("YYYY-MM-DD");
+const formatIsoDate = date => dayjs(date).format(ISO_DATE_FORMAT);
 
 // Opens once per mount. The library's component reopens the dialog whenever a prop changes.
 const AndroidDateDialog = ({ value, onChange, onDismiss }) => {

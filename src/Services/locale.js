@@ -1,5 +1,6 @@
 import { findBestLanguageTag } from "react-native-localize";
+import { LANGUAGES } from "../Config/defaults";
 
 export const createLocale = () => ({
-    getLanguage: () => findBestLanguageTag(["ja", "en"])?.languageTag ?? "en",
+    getLanguage: () => findBestLanguageTag(LANGUAGES)?.languageTag ?? "en",
 });
