@@ -15,8 +15,9 @@ const REQUIRED_ARRAY_NAMES = ["events", "products", "stockMovements", "sales", "
 
 export const BACKUP_ARRAY_NAMES = Object.keys(BACKUP_FIELDS);
 
-/** `cause` is "notBackup", "damaged", "newerVersion" or "tooLarge". */
-const createRefusal = (cause, message) => new DomainError("BACKUP_REFUSED", message, { cause });
+/** `cause` is "notBackup", "damaged", "newerVersion", "tooLarge" or "unreadable". */
+export const createRefusal = (cause, message) =>
+    new DomainError("BACKUP_REFUSED", message, { cause });
 
 export const createDamageError = message => createRefusal("damaged", message);
 

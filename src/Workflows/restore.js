@@ -3,10 +3,16 @@ import mapValues from "lodash/mapValues";
 import noop from "lodash/noop";
 import { restoreSnapshot } from "../Api/backup";
 import { openDatabase } from "../Database/db";
-import { assertBackupSize, parseBackupEnvelope, parseBackupRecords } from "../Domain/backupFormat";
+import {
+    assertBackupSize,
+    createRefusal,
+    parseBackupEnvelope,
+    parseBackupRecords,
+} from "../Domain/backupFormat";
 import { assertBackupIntegrity } from "../Domain/backupIntegrity";
-import { DomainError } from "../Domain/DomainError";
 import { pruneAutomaticBackups, writeAutomaticBackup } from "./backup";
+import { runWithExclusiveConnection } from "./connectionQueue";
+import { createRebuildMarker, deleteRebuildMarker, hasRebuildMarker } from "./rebuildMarker";
 
 const VALIDATION_BATCH_SIZE = 2000;
 /** The part of a restore's progress that the automatic backup takes. */
@@ -33,9 +39,9 @@ export const parseBackupText = async (text, { onProgress = noop } = {}) => {
 const readFileText = async file => {
     assertBackupSize(file.size);
     const text = await file.readText().catch(error => {
-        throw new DomainError("BACKUP_REFUSED", `readText failed: ${error.message}`, {
-            cause: "unreadable",
-        });
+        throw error.code === "BACKUP_REFUSED"
+            ? error
+            : createRefusal("unreadable", `readText failed: ${error.message}`);
     });
     // Some document providers report no size. A UTF-16 unit is at least one UTF-8 byte.
     assertBackupSize(text.length);
@@ -85,15 +91,23 @@ const fillNewDatabase = async (sqlite, restoreParameters) => {
 };
 
 /**
- * Renames the files of a closed, unreadable database, and fills a new one with `snapshot`. A failure
- * puts the original files back, so that the next launch does not open an empty app.
+ * Renames the files of an unreadable database, and fills a new one with `snapshot`. The next launch
+ * never opens an empty app: a failure puts the original files back, and a force-quit leaves the
+ * marker, which only a complete rebuild then deletes.
  */
-export const rebuildDatabase = async ({ sqlite }, { snapshot, onProgress }) => {
-    const undoRename = await sqlite.renameDatabaseFiles();
-    try {
-        await fillNewDatabase(sqlite, { snapshot, onProgress });
-    } catch (error) {
-        await undoRename();
-        throw error;
-    }
-};
+export const rebuildDatabase = (services, { snapshot, onProgress }) =>
+    runWithExclusiveConnection(services.sqlite, async () => {
+        const wasInterrupted = await hasRebuildMarker(services);
+        await createRebuildMarker(services);
+        const undoRename = await services.sqlite.renameDatabaseFiles();
+        try {
+            await fillNewDatabase(services.sqlite, { snapshot, onProgress });
+        } catch (error) {
+            await undoRename();
+            if (!wasInterrupted) {
+                await deleteRebuildMarker(services);
+            }
+            throw error;
+        }
+        await deleteRebuildMarker(services);
+    });
