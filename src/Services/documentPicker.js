@@ -1,13 +1,29 @@
-import { readFile } from "@dr.pogodin/react-native-fs";
+import { CachesDirectoryPath, copyFile, stat, unlink } from "@dr.pogodin/react-native-fs";
 import { errorCodes, pick, saveDocuments, types } from "@react-native-documents/picker";
+import noop from "lodash/noop";
+import { assertBackupSize } from "../Domain/backupFormat";
 import { DomainError } from "../Domain/DomainError";
 import { isNoSpaceError } from "./diskSpace";
 import { createFileUri } from "./fileUri";
+import { readUtf8File } from "./utf8File";
 
-// iOS returns the percent-encoded URI of a temporary copy, which readFile does not decode.
+const LOCAL_COPY_PATH = `${CachesDirectoryPath}/picked-document`;
+
+/** Reads a local copy, because a provider's stream may have no size and may not be seekable. */
+const readContentUri = async uri => {
+    try {
+        await copyFile(uri, LOCAL_COPY_PATH);
+        assertBackupSize((await stat(LOCAL_COPY_PATH)).size);
+        return await readUtf8File(LOCAL_COPY_PATH);
+    } finally {
+        await unlink(LOCAL_COPY_PATH).catch(noop);
+    }
+};
+
+// iOS returns the percent-encoded URI of a temporary copy, which the file library does not decode.
 // Android returns a content:// URI, which is valid only as it is.
 const readDocumentText = uri =>
-    readFile(uri.startsWith("file://") ? decodeURIComponent(uri) : uri, "utf8");
+    uri.startsWith("file://") ? readUtf8File(decodeURIComponent(uri)) : readContentUri(uri);
 
 const pickDocument = async () => {
     try {

@@ -1,6 +1,7 @@
 import * as fs from "@dr.pogodin/react-native-fs";
 import { DomainError } from "../Domain/DomainError";
 import { isDiskFull } from "./diskSpace";
+import { readUtf8File, writeUtf8File } from "./utf8File";
 
 // The option keeps the directory out of iCloud backups. Android ignores it.
 const createParentDirectory = path =>
@@ -9,7 +10,7 @@ const createParentDirectory = path =>
 const writeTextFile = async (path, text) => {
     try {
         await createParentDirectory(path);
-        await fs.writeFile(path, text, "utf8");
+        await writeUtf8File(path, text);
     } catch (error) {
         if (await isDiskFull(error)) {
             throw new DomainError("DISK_FULL", `writeTextFile: ${error.message}`);
@@ -17,8 +18,6 @@ const writeTextFile = async (path, text) => {
         throw error;
     }
 };
-
-const readTextFile = path => fs.readFile(path, "utf8");
 
 const listFiles = async directory => {
     if (!(await fs.exists(directory))) {
@@ -48,7 +47,7 @@ export const createFileSystem = () => ({
     exportDirectory: `${fs.CachesDirectoryPath}/exports`,
     backupDirectory: `${fs.DocumentDirectoryPath}/backups`,
     writeTextFile,
-    readTextFile,
+    readTextFile: readUtf8File,
     listFiles,
     moveFile,
     deleteFile,

@@ -6,6 +6,7 @@ const CANCEL_ERROR = createNativeError("OPERATION_CANCELED", "user canceled the 
 const DOCUMENT = { path: "/exports/夏 1.csv", fileName: "夏 1.csv", mimeType: "text/csv" };
 
 const loadAdapter = (platform, files) => {
+    const nativeFileSystem = createNativeFileSystem(platform, { files });
     const nativeModule = {
         pick: jest.fn(async () => [{ uri: CONTENT_URI, name: "backup.json", size: 2 }]),
         saveDocument: jest.fn(async () => ({ uri: CONTENT_URI })),
@@ -13,10 +14,10 @@ const loadAdapter = (platform, files) => {
     };
     installNativeModules(platform, {
         RNDocumentPicker: nativeModule,
-        ReactNativeFs: createNativeFileSystem(platform, { files }),
+        ReactNativeFs: nativeFileSystem,
     });
     const { createDocumentPicker } = require("../../src/Services/documentPicker");
-    return { documentPicker: createDocumentPicker(), nativeModule };
+    return { documentPicker: createDocumentPicker(), nativeModule, nativeFileSystem };
 };
 
 describe("pickDocument", () => {
@@ -39,6 +40,40 @@ describe("pickDocument", () => {
         const { readText } = await documentPicker.pickDocument();
 
         expect(await readText()).toBe("{}");
+    });
+
+    test("reads an Android content URI from a copy in the cache", async () => {
+        const { documentPicker, nativeFileSystem } = loadAdapter("android", {
+            [CONTENT_URI]: "{}",
+        });
+        const { readText } = await documentPicker.pickDocument();
+
+        await readText();
+
+        expect(nativeFileSystem.read.mock.calls).toEqual([
+            ["/data/user/0/app.hanpucho/cache/picked-document", 2, 0],
+        ]);
+    });
+
+    test("leaves no copy of an Android document", async () => {
+        const files = { [CONTENT_URI]: "{}" };
+        const { readText } = await loadAdapter("android", files).documentPicker.pickDocument();
+
+        await readText();
+
+        expect(files).toEqual({ [CONTENT_URI]: "{}" });
+    });
+
+    test("refuses an Android document over 64 MB whose provider reports no size", async () => {
+        const { documentPicker, nativeModule, nativeFileSystem } = loadAdapter("android", {
+            [CONTENT_URI]: "{}",
+        });
+        nativeModule.pick.mockResolvedValue([{ uri: CONTENT_URI, size: null }]);
+        nativeFileSystem.stat.mockResolvedValue({ size: 64 * 1024 * 1024 + 1 });
+
+        const { readText } = await documentPicker.pickDocument();
+
+        await expect(readText()).rejects.toMatchObject({ code: "BACKUP_REFUSED" });
     });
 
     test("reads an iOS file URI after decoding it", async () => {

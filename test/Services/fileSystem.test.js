@@ -1,6 +1,8 @@
 import { createNativeFileSystem } from "./support/nativeFileSystem";
 import { createNativeError, installNativeModules } from "./support/nativeModules";
 
+const LARGE_TEXT = "a".repeat(1_000_000);
+
 const loadAdapter = (platform, options) => {
     const nativeModule = createNativeFileSystem(platform, options);
     installNativeModules(platform, { ReactNativeFs: nativeModule });
@@ -31,6 +33,37 @@ describe.each(["android", "ios"])("on %s", platform => {
         await fileSystem.writeTextFile("/new/夏 コミ.csv", "\uFEFF新刊①📕\r\n");
 
         expect(await fileSystem.readTextFile("/new/夏 コミ.csv")).toBe("\uFEFF新刊①📕\r\n");
+    });
+
+    // The prefixes put a chunk boundary at each byte, and each UTF-16 unit, of the character.
+    test.each(["", "a", "aa", "aaa"])(
+        "4-byte characters after the prefix '%s' survive a round trip",
+        async prefix => {
+            const { fileSystem } = loadAdapter(platform);
+            const text = prefix + "📕".repeat(50_000);
+
+            await fileSystem.writeTextFile("/out/a", text);
+
+            expect(await fileSystem.readTextFile("/out/a")).toBe(text);
+        },
+    );
+
+    test("writeTextFile encodes at most 32 KB of ASCII for one native call", async () => {
+        const { fileSystem, nativeModule } = loadAdapter(platform);
+
+        await fileSystem.writeTextFile("/out/a", LARGE_TEXT);
+
+        const calls = [...nativeModule.writeFile.mock.calls, ...nativeModule.appendFile.mock.calls];
+        expect(Math.max(...calls.map(([, base64]) => atob(base64).length))).toBe(32_768);
+    });
+
+    test("readTextFile decodes at most 32 KB of ASCII from one native call", async () => {
+        const files = { "/out/a": LARGE_TEXT };
+        const { fileSystem, nativeModule } = loadAdapter(platform, { files });
+
+        await fileSystem.readTextFile("/out/a");
+
+        expect(Math.max(...nativeModule.read.mock.calls.map(([, length]) => length))).toBe(32_768);
     });
 
     test("writeTextFile replaces an existing file", async () => {

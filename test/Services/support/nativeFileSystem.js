@@ -21,9 +21,14 @@ const FREE_BYTES_WHEN_FULL = { android: 128_000_000, ios: 0 };
 const createNotFoundError = path =>
     createNativeError("ENOENT", `ENOENT: no such file or directory, open '${path}'`);
 
+const decodeBase64 = base64 => Buffer.from(base64, "base64").toString();
+
 /** An in-memory ReactNativeFs native module. `files` maps each path to its text. */
 export const createNativeFileSystem = (platform, { files = {}, isDiskFull = false } = {}) => {
-    const directories = new Set(Object.keys(files).map(dirname));
+    const directories = new Set([
+        ...Object.values(DIRECTORY_CONSTANTS[platform]),
+        ...Object.keys(files).map(dirname),
+    ]);
 
     const assertFileExists = path => {
         if (!(path in files)) {
@@ -34,6 +39,19 @@ export const createNativeFileSystem = (platform, { files = {}, isDiskFull = fals
         if (!directories.has(dirname(path))) {
             throw createNotFoundError(path);
         }
+    };
+    const readBytes = path => {
+        assertFileExists(path);
+        return Buffer.from(files[path]);
+    };
+    const writeText = (path, text) => {
+        assertParentExists(path);
+        if (isDiskFull) {
+            throw platform === "ios"
+                ? createNotFoundError(path)
+                : createNativeError("RNFS", "write failed: ENOSPC (No space left on device)");
+        }
+        files[path] = text;
     };
 
     return {
@@ -50,19 +68,22 @@ export const createNativeFileSystem = (platform, { files = {}, isDiskFull = fals
         mkdir: jest.fn(async path => {
             directories.add(path);
         }),
-        writeFile: jest.fn(async (path, base64) => {
-            assertParentExists(path);
-            if (isDiskFull) {
-                throw platform === "ios"
-                    ? createNotFoundError(path)
-                    : createNativeError("RNFS", "write failed: ENOSPC (No space left on device)");
+        writeFile: jest.fn(async (path, base64) => writeText(path, decodeBase64(base64))),
+        appendFile: jest.fn(async (path, base64) =>
+            writeText(path, (files[path] ?? "") + decodeBase64(base64)),
+        ),
+        copyFile: async (sourcePath, targetPath) =>
+            writeText(targetPath, readBytes(sourcePath).toString()),
+        stat: jest.fn(async path => ({ size: readBytes(path).length })),
+        readFile: async path => readBytes(path).toString("base64"),
+        read: jest.fn(async (path, length, position) => {
+            const bytes = readBytes(path);
+            // At the end of a file, Android passes InputStream.read's -1 to its Base64 encoder.
+            if (platform === "android" && position >= bytes.length) {
+                throw createNativeError("RNFS", `read: position ${position} is past the last byte`);
             }
-            files[path] = Buffer.from(base64, "base64").toString();
+            return bytes.subarray(position, position + length).toString("base64");
         }),
-        readFile: async path => {
-            assertFileExists(path);
-            return Buffer.from(files[path]).toString("base64");
-        },
         readDir: async directory => {
             if (!directories.has(directory)) {
                 throw createNotFoundError(directory);
