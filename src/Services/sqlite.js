@@ -8,6 +8,8 @@ import {
 import { Platform } from "react-native";
 import SQLite from "react-native-sqlite-storage";
 import { v4 as createUuid } from "uuid";
+import { DomainError } from "../Domain/DomainError";
+import { probeDiskFull } from "./diskSpace";
 
 const DATABASE_NAME = "hanpucho.db";
 
@@ -15,20 +17,33 @@ const DATABASE_NAME = "hanpucho.db";
 // a new database.
 const DATABASE_FILE_SUFFIXES = ["-wal", "-shm", "-journal", ""];
 
+// A full disk is one cause of these errors, whose messages do not include the errno.
+const FILE_ERROR_PATTERN = /unable to open database file|SQLiteCantOpenDatabase|disk I\/O error/;
+
 /** Returns the directory that react-native-sqlite-storage uses for `location: "default"`. */
 const getDatabaseDirectory = () =>
     Platform.OS === "ios"
         ? `${LibraryDirectoryPath}/LocalDatabase`
         : DocumentDirectoryPath.replace(/files$/, "databases");
 
+const convertError = async libraryError => {
+    const message = libraryError.message ?? libraryError;
+    return FILE_ERROR_PATTERN.test(message) && (await probeDiskFull())
+        ? new DomainError("DISK_FULL", message)
+        : new Error(message);
+};
+
 /**
  * Promisifies a callback-mode call. The library's own promise mode resolves after a failed open.
  * Its errors are strings or plain objects with a `message`.
  */
-const callLibrary = startCall =>
-    new Promise((resolve, reject) => {
-        startCall(resolve, error => reject(new Error(error.message ?? error)));
-    });
+const callLibrary = async startCall => {
+    try {
+        return await new Promise(startCall);
+    } catch (libraryError) {
+        throw await convertError(libraryError);
+    }
+};
 
 const openConnection = async () => {
     const database = await callLibrary((onSuccess, onError) =>

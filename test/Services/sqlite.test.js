@@ -8,7 +8,7 @@ const failWith = error => (_options, _onSuccess, onError) => setImmediate(() => 
 // The library sends "SELECT 1" before each statement, so a batch has two results.
 const SELECT_1_RESULT = { type: "success", result: { rows: [{ 1: 1 }] } };
 
-const loadAdapter = ({ platform = "android", files } = {}) => {
+const loadAdapter = ({ platform = "android", files, isDiskFull } = {}) => {
     const nativeModule = {
         open: jest.fn(succeedWith("Database opened")),
         close: jest.fn(succeedWith("DB closed")),
@@ -18,7 +18,7 @@ const loadAdapter = ({ platform = "android", files } = {}) => {
     };
     installNativeModules(platform, {
         SQLite: nativeModule,
-        ReactNativeFs: createNativeFileSystem(platform, { files }),
+        ReactNativeFs: createNativeFileSystem(platform, { files, isDiskFull }),
     });
     const { createSqlite } = require("../../src/Services/sqlite");
     return { sqlite: createSqlite(), nativeModule };
@@ -121,6 +121,46 @@ describe("executeSql", () => {
         await connection.close();
 
         await expect(connection.executeSql("BEGIN", [])).rejects.toThrow("is closed");
+    });
+});
+
+describe.each(["android", "ios"])("a file error on %s", platform => {
+    test.each([
+        "unable to open database file",
+        "disk I/O error",
+        "Can't open database.android.database.sqlite.SQLiteCantOpenDatabaseException: unknown error",
+    ])("'%s' from openConnection is DISK_FULL on a full disk", async message => {
+        const { sqlite, nativeModule } = loadAdapter({ platform, isDiskFull: true });
+        nativeModule.open.mockImplementation(failWith(message));
+
+        await expect(sqlite.openConnection()).rejects.toMatchObject({ code: "DISK_FULL" });
+    });
+
+    test("from a statement is DISK_FULL on a full disk", async () => {
+        const { sqlite, nativeModule } = loadAdapter({ platform, isDiskFull: true });
+        nativeModule.backgroundExecuteSqlBatch.mockImplementation(failWith("disk I/O error"));
+        const connection = await sqlite.openConnection();
+
+        const result = connection.executeSql("COMMIT", []);
+
+        await expect(result).rejects.toMatchObject({ code: "DISK_FULL" });
+    });
+
+    test("has no code when there is free space", async () => {
+        const { sqlite, nativeModule } = loadAdapter({ platform });
+        nativeModule.open.mockImplementation(failWith("disk I/O error"));
+
+        await expect(sqlite.openConnection()).rejects.not.toHaveProperty("code");
+    });
+
+    test("leaves no probe file", async () => {
+        const files = {};
+        const { sqlite, nativeModule } = loadAdapter({ platform, files });
+        nativeModule.open.mockImplementation(failWith("disk I/O error"));
+
+        await Promise.allSettled([sqlite.openConnection()]);
+
+        expect(files).toEqual({});
     });
 });
 
