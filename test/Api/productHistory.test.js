@@ -2,21 +2,19 @@ import { getProductHistory } from "../../src/Api/reports";
 import { voidSale } from "../../src/Api/sales";
 import { addStock, adjustStock } from "../../src/Api/stock";
 import { formatLocalTime } from "../../src/Domain/dates";
-import { setCurrentTime, setDeviceUtcOffset } from "../helpers/clock";
 import {
     createCompletedSale,
     createOpenEvent,
     createPlannedEvent,
+    createSaleAt,
     createSetProduct,
     createStockedEvent,
 } from "../helpers/factories";
 
 let database, event, product, ids;
 
-const sellProductAt = (japanTime, options) => {
-    setCurrentTime(`2027-08-15T${japanTime}:00+09:00`);
-    return createCompletedSale(database, { event, product, ...options });
-};
+const sellProductAt = (japanTime, options) =>
+    createSaleAt(database, `2027-08-15T${japanTime}`, { event, product, ...options });
 
 const getSellOutTime = async () => {
     const [{ sellOutSale }] = await getProductHistory(database, product.id);
@@ -24,13 +22,10 @@ const getSellOutTime = async () => {
 };
 
 beforeEach(async () => {
-    setDeviceUtcOffset(540);
     ({ database, event, product } = await createStockedEvent({ broughtCount: 20 }));
     ids = { eventId: event.id, productId: product.id };
     await sellProductAt("11:00", { quantity: 18 });
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 test("the history has each event where the product was stocked or sold, the latest first", async () => {
     await createPlannedEvent(database, { name: "Autumn Fair", date: "2027-10-10" });

@@ -9,6 +9,7 @@ import {
     createCompletedSale,
     createOpenEvent,
     createPlannedEvent,
+    createSaleAt,
     createSingleProduct,
     createStockedEvent,
     createStockedProduct,
@@ -18,10 +19,8 @@ let database, event, product;
 
 const sellProduct = options => createCompletedSale(database, { event, product, ...options });
 
-const sellProductAt = (japanDateTime, options) => {
-    setCurrentTime(`${japanDateTime}+09:00`);
-    return sellProduct(options);
-};
+const sellProductAt = (japanDateTime, options) =>
+    createSaleAt(database, japanDateTime, { event, product, ...options });
 
 const getEventReport = () => getReport(database, event.id);
 

@@ -2,7 +2,7 @@ import { openDatabase } from "../../src/Database/db";
 import { createMonitoredSqlite } from "../helpers/monitoredSqlite";
 import { populateDatabase } from "../helpers/populatedDatabase";
 import { dumpTables } from "../helpers/queries";
-import { WRITE_SCENARIOS } from "../helpers/writeScenarios";
+import { WRITE_SCENARIOS } from "./support/writeScenarios";
 
 const arrangeScenario = async ({ arrangeInput }) => {
     const sqlite = createMonitoredSqlite();

@@ -1,5 +1,5 @@
 import { assertBackupIntegrity } from "../../src/Domain/backupIntegrity";
-import { createPopulatedBackup } from "../Workflows/support/services";
+import { createPopulatedBackup } from "../helpers/backups";
 
 let backup;
 

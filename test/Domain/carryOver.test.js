@@ -1,5 +1,5 @@
 import { getDefaultSourceEvent, listCarryOverEntries } from "../../src/Domain/carryOver";
-import { buildProduct, buildSet } from "../helpers/domain";
+import { buildProduct, buildSet } from "./support/products";
 
 const buildLevel = fields => ({
     product: buildProduct("A"),

@@ -13,7 +13,7 @@ import {
     updatePayment,
 } from "../../src/Domain/cart";
 import { CASHLESS_PAYMENT, EXACT_PAYMENT } from "../../src/Domain/payment";
-import { buildProduct } from "../helpers/domain";
+import { buildProduct } from "./support/products";
 
 const PAID_A = getPaidLineKey("A");
 const FREE_A = { productId: "A", isFree: true };

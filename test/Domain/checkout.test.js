@@ -2,7 +2,7 @@ import { calculateCheckout, listStockShortages } from "../../src/Domain/checkout
 import { indexBy } from "../../src/Domain/collections";
 import { EXACT_PAYMENT, UNSET_PAYMENT } from "../../src/Domain/payment";
 import { indexStockLevels } from "../../src/Domain/stockLevels";
-import { buildProduct, buildSet } from "../helpers/domain";
+import { buildProduct, buildSet } from "./support/products";
 
 const PRODUCT_A = buildProduct("A", { price: 500 });
 const PRODUCT_B = buildProduct("B", { price: 300 });

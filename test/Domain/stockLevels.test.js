@@ -4,7 +4,7 @@ import {
     isPartlyStocked,
     NO_MOVEMENTS,
 } from "../../src/Domain/stockLevels";
-import { buildProduct, buildSet } from "../helpers/domain";
+import { buildProduct, buildSet } from "./support/products";
 
 const SINGLES = [buildProduct("A"), buildProduct("B")];
 

@@ -9,7 +9,7 @@ import {
     createStockedEvent,
     createStockedProduct,
 } from "../helpers/factories";
-import { createTestLocalizer } from "./support/documents";
+import { createTestLocalizer } from "../helpers/reports";
 
 let database, event, product;
 

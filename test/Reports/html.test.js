@@ -1,7 +1,8 @@
 import times from "lodash/times";
 import { renderHtml } from "../../src/Reports/html";
 import { createRow } from "../../src/Reports/salesSections";
-import { createSingleSaleDocument, LONG_JAPANESE_NAME } from "./support/documents";
+import { LONG_JAPANESE_NAME } from "../helpers/reports";
+import { createSingleSaleDocument } from "./support/documents";
 
 test("the page has the title, the event, the totals and the item table", async () => {
     const html = renderHtml(await createSingleSaleDocument());

@@ -1,4 +1,4 @@
-import { createTestLocalizer } from "./support/documents";
+import { createTestLocalizer } from "../helpers/reports";
 
 test.each([
     ["en", 500, "500"],

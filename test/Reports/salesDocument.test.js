@@ -8,11 +8,12 @@ import { setDeviceUtcOffset } from "../helpers/clock";
 import {
     createCompletedSale,
     createOpenEvent,
+    createSaleAt,
     createSetProduct,
     createStockedEvent,
     createStockedProduct,
 } from "../helpers/factories";
-import { createSaleAt, getSalesDocument } from "./support/documents";
+import { getSalesDocument } from "../helpers/reports";
 
 let database, event, product, sale;
 

@@ -4,12 +4,10 @@ import { renderText } from "../../src/Reports/text";
 import { createTestDatabase } from "../helpers/database";
 import { createCompletedSale, createStockedProduct } from "../helpers/factories";
 import { populateDatabase } from "../helpers/populatedDatabase";
-import {
-    createSingleSaleDocument,
-    getSalesDocument,
-    LONG_JAPANESE_NAME,
-    SPECIAL_NAMES,
-} from "./support/documents";
+import { getSalesDocument, LONG_JAPANESE_NAME } from "../helpers/reports";
+import { createSingleSaleDocument } from "./support/documents";
+
+const SPECIAL_NAMES = ['新刊①,"改"', "+α本", "<b>R&D</b>", LONG_JAPANESE_NAME];
 
 /** Returns the lines of one table row. Beside the figure "¥500", the name column is 58 wide. */
 const renderRow = (name, figure = "¥500") => {

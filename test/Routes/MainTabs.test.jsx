@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "../fakes/services";
-import { openTab, renderApp } from "../helpers/app";
+import { renderApp } from "../helpers/app";
+import { findHeading } from "../helpers/controls";
+import { openTab } from "../helpers/navigation";
 
 test.each([
     ["Register", "Open an event to start selling"],
@@ -11,5 +12,5 @@ test.each([
 
     await openTab(tabName);
 
-    expect(await screen.findByRole("heading", { name: guidance })).toBeOnTheScreen();
+    expect(await findHeading(guidance)).toBeOnTheScreen();
 });

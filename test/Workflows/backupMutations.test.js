@@ -16,10 +16,11 @@ import { renderHtml } from "../../src/Reports/html";
 import { renderText } from "../../src/Reports/text";
 import { createBackupText } from "../../src/Workflows/backup";
 import { buildCsv } from "../../src/Workflows/exportReport";
+import { createPopulatedBackup } from "../helpers/backups";
 import { createCompletedSale, createStockedEvent } from "../helpers/factories";
 import { dumpTables } from "../helpers/queries";
-import { getSalesDocument } from "../Reports/support/documents";
-import { createPopulatedBackup, createWorkflowServices, restoreDocument } from "./support/services";
+import { getSalesDocument } from "../helpers/reports";
+import { createWorkflowServices, restoreDocument } from "./support/services";
 
 const VALUES = [
     ...[undefined, null, true, false, [], {}],

@@ -9,6 +9,7 @@ import { updateSettings } from "../../src/Api/settings";
 import { adjustStock } from "../../src/Api/stock";
 import { saveStockCounts } from "../../src/Api/stockCounts";
 import { createBackupText } from "../../src/Workflows/backup";
+import { createPopulatedBackup } from "../helpers/backups";
 import { setCurrentTime, setDeviceUtcOffset } from "../helpers/clock";
 import {
     copySale,
@@ -20,7 +21,7 @@ import {
     createStockedProduct,
 } from "../helpers/factories";
 import { populateDatabase } from "../helpers/populatedDatabase";
-import { createPopulatedBackup, createWorkflowServices, restoreDocument } from "./support/services";
+import { createWorkflowServices, restoreDocument } from "./support/services";
 
 /** Each function takes a populated database to an edge of what the app can store. */
 const EDGE_CASES = {

@@ -7,9 +7,10 @@ import {
     copySale,
     createCompletedSale,
     createOpenEvent,
+    createSaleAt,
     createStockedEvent,
 } from "../helpers/factories";
-import { createSaleAt, LONG_JAPANESE_NAME } from "../Reports/support/documents";
+import { LONG_JAPANESE_NAME } from "../helpers/reports";
 
 const HEADER =
     '\ufeff"event","date","time","saleId","item","unitPrice","quantity","free","lineTotal","status"\r\n';

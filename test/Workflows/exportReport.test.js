@@ -1,8 +1,9 @@
 import { getReport } from "../../src/Api/reports";
 import { exportConsignorStatement, exportReport } from "../../src/Workflows/exportReport";
 import { setCurrentTime } from "../helpers/clock";
+import { getSharedFile } from "../helpers/files";
 import { populateDatabase } from "../helpers/populatedDatabase";
-import { createTestLocalizer } from "../Reports/support/documents";
+import { createTestLocalizer } from "../helpers/reports";
 import { createWorkflowServices } from "./support/services";
 
 const localizer = createTestLocalizer();
@@ -18,11 +19,6 @@ const runExport = parameters =>
         ...parameters,
     });
 
-const getSharedFile = () => {
-    const [file] = services.shareSheet.shareFile.mock.lastCall;
-    return { ...file, text: services.fileSystem.files.get(file.path) };
-};
-
 beforeEach(async () => {
     services = await createWorkflowServices();
     ({ event } = await populateDatabase(services.database));
@@ -37,7 +33,7 @@ test.each([
 ])("the %s format is shared as %s", async (format, fileName, mimeType, contentPattern) => {
     await runExport({ format });
 
-    expect(getSharedFile()).toEqual({
+    expect(getSharedFile(services)).toEqual({
         fileName,
         mimeType,
         path: `/cache/exports/${fileName}`,
@@ -50,13 +46,13 @@ test("a report of all events is named with its scope and today's date", async ()
 
     await runExport({ event: null, localizer: createTestLocalizer({ language: "ja" }) });
 
-    expect(getSharedFile().fileName).toBe("hanpucho_全イベント_2027-09-01.txt");
+    expect(getSharedFile(services).fileName).toBe("hanpucho_全イベント_2027-09-01.txt");
 });
 
 test("the CSV header is the same in Japanese", async () => {
     await runExport({ format: "csv", localizer: createTestLocalizer({ language: "ja" }) });
 
-    expect(getSharedFile().text).toMatch(/^\ufeff"event","date","time","saleId","item",/);
+    expect(getSharedFile(services).text).toMatch(/^\ufeff"event","date","time","saleId","item",/);
 });
 
 test('the destination "save" returns the outcome of the document picker', async () => {
@@ -81,7 +77,7 @@ test("a consignor statement is a text file named after the consignor and the eve
 
     await exportConsignorStatement(services, { event, consignor, destination: "share", localizer });
 
-    expect(getSharedFile()).toMatchObject({
+    expect(getSharedFile(services)).toMatchObject({
         fileName: "hanpucho_Moon Press_Summer Fair_2027-08-15.txt",
         text: expect.stringMatching(/^Amount owed +¥1,500$/m),
     });

@@ -1,15 +1,17 @@
 import { getRecordCounts } from "../../src/Api/backup";
 import { openDatabase } from "../../src/Database/db";
 import { rebuildDatabase } from "../../src/Workflows/restore";
+import { createPopulatedBackup } from "../helpers/backups";
 import { createStockedEvent } from "../helpers/factories";
 import { createMonitoredSqlite } from "../helpers/monitoredSqlite";
-import { createPopulatedBackup, createWorkflowServices } from "./support/services";
+import { failNextStatement } from "../helpers/writeFailures";
+import { createWorkflowServices } from "./support/services";
 
 test("a failed rebuild puts the original database back", async () => {
     const services = await createWorkflowServices({ sqlite: createMonitoredSqlite() });
     await createStockedEvent({ database: services.database });
     const snapshot = await createPopulatedBackup();
-    services.sqlite.failOnce(sql => sql.startsWith("INSERT INTO sales"));
+    failNextStatement(services, "INSERT INTO sales");
 
     await expect(rebuildDatabase(services, { snapshot })).rejects.toThrow("disk I/O error");
 

@@ -12,6 +12,7 @@ import { fillCart } from "../helpers/factories";
 import { createMonitoredSqlite } from "../helpers/monitoredSqlite";
 import { populateDatabase } from "../helpers/populatedDatabase";
 import { dumpTables, getStoredCart } from "../helpers/queries";
+import { failNextStatement } from "../helpers/writeFailures";
 import { createWorkflowServices, restoreDocument } from "./support/services";
 
 const FIXTURE_TEXT = JSON.stringify(fixture);
@@ -177,7 +178,7 @@ describe("with ten automatic backups", () => {
         const originalTables = await dumpTables(database);
         const automaticBackup = (await listAutomaticBackups(services)).at(-1);
         const backup = await readBackup(services, { automaticBackup });
-        services.sqlite.failOnce(sql => sql === "COMMIT");
+        failNextStatement(services, "COMMIT");
 
         await expect(restoreBackup(services, backup)).rejects.toThrow("disk I/O error");
 

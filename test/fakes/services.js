@@ -1,14 +1,6 @@
-import { Buffer } from "node:buffer";
 import FakeDatePicker from "./DatePicker";
 import { createFakeFileSystem } from "./fileSystem";
 import { createFakeSqlite } from "./sqlite";
-
-/** Returns a result for `documentPicker.pickDocument.mockResolvedValueOnce`. */
-export const createPickedDocument = ({
-    text,
-    name = "backup.json",
-    size = Buffer.byteLength(text),
-}) => ({ name, size, readText: async () => text });
 
 /**
  * Returns every service of `<App>`. Apart from SQLite and the file system, each function is a

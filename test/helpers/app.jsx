@@ -1,20 +1,15 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import App from "../../src/App";
-import { openDatabase } from "../../src/Database/db";
-import { createFakeServices } from "../fakes/services";
+import { useCartStore } from "../../src/Stores/cartStore";
+import { useEventStore } from "../../src/Stores/eventStore";
+import { useSettingsStore } from "../../src/Stores/settingsStore";
 
 const PHONE_SIZE = { width: 390, height: 844 };
 // React renders when an act ends, so each step of a chain of loads needs its own. Together they
 // outlast the timer with which React Navigation ends a transition.
 const FLUSH_STEP_COUNT = 6;
 const FLUSH_STEP_DURATION_MS = 12;
-
-/** Returns fake services and a connection to their database, for arranging and checking data. */
-export const createTestDevice = async overrides => {
-    const services = createFakeServices(overrides);
-    return { services, database: await openDatabase(services.sqlite) };
-};
 
 /** Lets the writes, refetches and renders that are already under way finish. */
 export const flushUpdates = async () => {
@@ -31,20 +26,11 @@ export const renderApp = async (services, { windowSize = PHONE_SIZE } = {}) => {
     await flushUpdates();
 };
 
-/** Waits for the enabled control with the accessible `name`, and presses it. */
-export const pressControl = async (name, role = "button") => {
-    fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-    await flushUpdates();
-};
-
-export const openTab = name => pressControl(name, "tab");
-
-/** Replaces the text of the field with the accessible `label`. */
-export const fillField = async (label, text) => {
-    const elements = await screen.findAllByLabelText(label);
-    fireEvent.changeText(
-        elements.find(element => element.type === "TextInput"),
-        text,
-    );
-    await flushUpdates();
+export const relaunchApp = async services => {
+    screen.unmount();
+    // The stores outlive an unmount, but not the process that a force-quit ends.
+    for (const store of [useCartStore, useEventStore, useSettingsStore]) {
+        store.setState(store.getInitialState(), true);
+    }
+    await renderApp(services);
 };

@@ -9,6 +9,7 @@ import { changeLineQuantity, setPriceOverride, updatePayment } from "../../src/D
 import { calculateCheckout } from "../../src/Domain/checkout";
 import { indexBy } from "../../src/Domain/collections";
 import { EXACT_PAYMENT } from "../../src/Domain/payment";
+import { setCurrentTime, setDeviceUtcOffset } from "./clock";
 import { createTestDatabase } from "./database";
 
 // Every factory writes through the real Api.
@@ -93,6 +94,14 @@ export const createCompletedSale = async (database, { event, ...cartOptions }) =
     const productsById = indexBy(await listProducts(database), product => product.id);
     const { total } = calculateCheckout(cart, { productsById, startAtExact: false });
     return completeSale(database, { eventId: event.id, expectedTotal: total });
+};
+
+/** Completes a sale at `localDateTime` in Japan, then restores the clock. */
+export const createSaleAt = async (database, localDateTime, saleOptions) => {
+    const clockSpies = [setDeviceUtcOffset(540), setCurrentTime(`${localDateTime}+09:00`)];
+    const sale = await createCompletedSale(database, saleOptions);
+    clockSpies.forEach(spy => spy.mockRestore());
+    return sale;
 };
 
 /** Returns the payment of a seller who typed `amount` on the keypad. */

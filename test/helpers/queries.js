@@ -1,7 +1,13 @@
 import { getCartState } from "../../src/Api/cart";
+import { listRecords } from "../../src/Api/records";
+import { RECORD_TYPES } from "../../src/Api/recordTypes";
 import { listStockLevels } from "../../src/Api/stock";
 
 export const getStoredCart = async database => (await getCartState(database)).cart;
+
+export const listStoredSales = database => listRecords(database, RECORD_TYPES.sales);
+
+export const listStoredSaleLines = database => listRecords(database, RECORD_TYPES.saleLines);
 
 export const getStockLevel = async (database, { event, product }) =>
     (await listStockLevels(database, event.id)).find(level => level.product.id === product.id);

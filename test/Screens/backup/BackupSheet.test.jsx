@@ -2,31 +2,20 @@ import { screen } from "@testing-library/react-native";
 import { getLastBackupTime, setLastBackupTime } from "../../../src/Api/backup";
 import { findOpenEvent } from "../../../src/Api/events";
 import { DomainError } from "../../../src/Domain/DomainError";
-import { hideToast } from "../../../src/Stores/toastStore";
 import { listAutomaticBackups } from "../../../src/Workflows/backup";
-import {
-    createTestDevice,
-    flushUpdates,
-    openTab,
-    pressControl,
-    renderApp,
-} from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
+import { findAlert, findButton, findHeading, pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import { createStockedEvent } from "../../helpers/factories";
+import { launchTab, openEvents } from "../../helpers/navigation";
 
 let services, database;
 
-const openSettings = async () => {
-    await renderApp(services);
-    await openTab("Settings");
-    await flushUpdates();
-};
-
 const closeOpenEvent = async () => {
-    await pressControl(/^Event: /);
+    await openEvents();
     await pressControl("Close event");
-    await screen.findByRole("heading", { name: "Close “Summer Fair”?" });
+    await findHeading("Close “Summer Fair”?");
     await pressControl("Close event");
-    await flushUpdates();
 };
 
 const failNextFileWrite = () =>
@@ -35,7 +24,6 @@ const failNextFileWrite = () =>
         .mockRejectedValueOnce(new DomainError("DISK_FULL", "writeTextFile: ENOSPC"));
 
 beforeEach(async () => {
-    hideToast();
     ({ services, database } = await createTestDevice());
     await createStockedEvent({ database });
 });
@@ -44,13 +32,13 @@ describe("from Settings", () => {
     test("the row shows when a backup was last exported", async () => {
         await setLastBackupTime(database, Date.parse("2027-08-15T16:30"));
 
-        await openSettings();
+        await launchTab(services, "Settings");
 
         expect(await screen.findByText("Last saved Aug 15, 2027 · 16:30")).toBeOnTheScreen();
     });
 
     test("saving a backup writes the data and updates the row", async () => {
-        await openSettings();
+        await launchTab(services, "Settings");
         await pressControl(/Not backed up yet/);
 
         await pressControl("Save to files");
@@ -64,14 +52,12 @@ describe("from Settings", () => {
 
     test("a full disk is reported and does not count as a backup", async () => {
         failNextFileWrite();
-        await openSettings();
+        await launchTab(services, "Settings");
         await pressControl(/Back up data/);
 
         await pressControl("Share");
 
-        expect(
-            await screen.findByRole("alert", { name: /^There is no space left/ }),
-        ).toBeOnTheScreen();
+        expect(await findAlert(/^There is no space left/)).toBeOnTheScreen();
         expect(await getLastBackupTime(database)).toBeNull();
     });
 });
@@ -82,7 +68,7 @@ describe("closing an event", () => {
 
         await closeOpenEvent();
 
-        expect(await screen.findByRole("button", { name: /Back up data/ })).toBeOnTheScreen();
+        expect(await findButton(/Back up data/)).toBeOnTheScreen();
         expect(await listAutomaticBackups(services)).toMatchObject([{ trigger: "eventClosed" }]);
     });
 
@@ -92,9 +78,7 @@ describe("closing an event", () => {
 
         await closeOpenEvent();
 
-        expect(
-            await screen.findByRole("alert", { name: /the automatic backup failed/ }),
-        ).toBeOnTheScreen();
+        expect(await findAlert(/the automatic backup failed/)).toBeOnTheScreen();
         expect(await findOpenEvent(database)).toBeNull();
     });
 });

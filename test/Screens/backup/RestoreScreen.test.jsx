@@ -1,20 +1,23 @@
 import { screen } from "@testing-library/react-native";
 import { getRecordCounts } from "../../../src/Api/backup";
-import { hideToast } from "../../../src/Stores/toastStore";
 import { createBackupText, saveAutomaticBackup } from "../../../src/Workflows/backup";
-import { createPickedDocument } from "../../fakes/services";
 import fixture from "../../fixtures/backup-v1.json";
+import { flushUpdates, renderApp } from "../../helpers/app";
 import {
-    createTestDevice,
-    flushUpdates,
-    openTab,
+    findAlert,
+    findButton,
+    findHeading,
+    getButton,
+    listLabels,
     pressControl,
-    renderApp,
-} from "../../helpers/app";
+    queryHeading,
+} from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
 import { createCompletedSale, createStockedEvent, fillCart } from "../../helpers/factories";
-import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
+import { stubPickedDocument } from "../../helpers/files";
+import { launchTab, openTab } from "../../helpers/navigation";
 import { dumpTables } from "../../helpers/queries";
-import { listLabels, openStats } from "../stats/support";
+import { failNextStatement } from "../../helpers/writeFailures";
 
 const FIXTURE_TEXT = JSON.stringify(fixture);
 
@@ -22,22 +25,18 @@ let services, database, event, product;
 
 const openRestore = async () => {
     await openTab("Settings");
-    await flushUpdates();
     await pressControl("Restore");
 };
 
 /** Opens Restore and picks the document `{ text, size }`. */
 const chooseFile = async pickedDocument => {
-    services.documentPicker.pickDocument.mockResolvedValueOnce(
-        createPickedDocument(pickedDocument),
-    );
+    stubPickedDocument(services, pickedDocument);
     await openRestore();
     await pressControl(/Choose a backup file/);
 };
 
 beforeEach(async () => {
-    hideToast();
-    ({ services, database } = await createTestDevice({ sqlite: createMonitoredSqlite() }));
+    ({ services, database } = await createMonitoredDevice());
     ({ event, product } = await createStockedEvent({ database }));
     await createCompletedSale(database, { event, product });
 });
@@ -74,9 +73,7 @@ describe("before confirmation", () => {
         await pressControl(/Choose a backup file/);
 
         expect(services.documentPicker.pickDocument).toHaveBeenCalledTimes(1);
-        expect(
-            screen.queryByRole("heading", { name: /File not recognised|Restore this backup/ }),
-        ).toBeNull();
+        expect(queryHeading(/File not recognised|Restore this backup/)).toBeNull();
     });
 
     test.each([
@@ -92,37 +89,31 @@ describe("before confirmation", () => {
 
         await chooseFile(pickedDocument);
 
-        expect(
-            await screen.findByRole("heading", { name: "File not recognised" }),
-        ).toBeOnTheScreen();
+        expect(await findHeading("File not recognised")).toBeOnTheScreen();
         expect(screen.getByText(cause)).toBeOnTheScreen();
     });
 });
 
 describe("after confirmation", () => {
     test("Stats shows the restored data in place of the previous figures", async () => {
-        await openStats(services);
+        await launchTab(services, "Stats");
         await chooseFile({ text: FIXTURE_TEXT });
 
         await pressControl("Replace data");
 
         await openTab("Stats");
-        await flushUpdates();
         expect(await screen.findByLabelText("Gross total ¥15,100")).toBeOnTheScreen();
     });
 
     test("an empty backup returns Stats to its guidance", async () => {
         const text = await createBackupText(await createTestDevice());
-        await openStats(services);
+        await launchTab(services, "Stats");
         await chooseFile({ text });
 
         await pressControl("Replace data");
 
         await openTab("Stats");
-        await flushUpdates();
-        expect(
-            await screen.findByRole("heading", { name: "Stats start with your first sale" }),
-        ).toBeOnTheScreen();
+        expect(await findHeading("Stats start with your first sale")).toBeOnTheScreen();
     });
 
     test("the register has the restored products and an empty cart", async () => {
@@ -133,10 +124,9 @@ describe("after confirmation", () => {
         await pressControl("Replace data");
 
         await openTab("Register");
-        await flushUpdates();
         expect(await screen.findByText("Seaside Sketches")).toBeOnTheScreen();
         expect(screen.queryByText(/Vol\.3/)).toBeNull();
-        expect(screen.getByRole("button", { name: /^Complete/ })).toBeDisabled();
+        expect(getButton(/^Complete/)).toBeDisabled();
     });
 
     test("the app switches to the restored language", async () => {
@@ -145,9 +135,7 @@ describe("after confirmation", () => {
 
         await pressControl("Replace data");
 
-        expect(
-            await screen.findByRole("alert", { name: "バックアップを復元しました" }),
-        ).toBeOnTheScreen();
+        expect(await findAlert("バックアップを復元しました")).toBeOnTheScreen();
     });
 
     test("the previous data is listed as an automatic backup", async () => {
@@ -157,7 +145,7 @@ describe("after confirmation", () => {
         await pressControl("Replace data");
 
         await openRestore();
-        expect(await screen.findByRole("button", { name: /Before a restore/ })).toBeOnTheScreen();
+        expect(await findButton(/Before a restore/)).toBeOnTheScreen();
     });
 
     test("an automatic backup restores", async () => {
@@ -169,7 +157,7 @@ describe("after confirmation", () => {
 
         await pressControl("Replace data");
 
-        expect(await screen.findByRole("alert", { name: "Backup restored" })).toBeOnTheScreen();
+        expect(await findAlert("Backup restored")).toBeOnTheScreen();
         expect((await getRecordCounts(database)).sales).toBe(1);
     });
 
@@ -188,7 +176,7 @@ describe("after confirmation", () => {
         expect(
             await screen.findByRole("progressbar", { name: "Restoring", value: { now: 25 } }),
         ).toBeOnTheScreen();
-        expect(screen.getByRole("button", { name: "Cancel" })).toBeDisabled();
+        expect(getButton("Cancel")).toBeDisabled();
 
         // A mutation that stays pending keeps a timer running, and Jest would not exit.
         resolveMove();
@@ -202,11 +190,11 @@ describe("after confirmation", () => {
         await renderApp(services);
         await chooseFile({ text: FIXTURE_TEXT });
         const originalTables = await dumpTables(database);
-        services.sqlite.failOnce(sql => sql.startsWith("INSERT INTO sale_lines"), sqliteMessage);
+        failNextStatement(services, "INSERT INTO sale_lines", sqliteMessage);
 
         await pressControl("Replace data");
 
-        expect(await screen.findByRole("alert", { name: message })).toBeOnTheScreen();
+        expect(await findAlert(message)).toBeOnTheScreen();
         expect(await dumpTables(database)).toEqual(originalTables);
     });
 });

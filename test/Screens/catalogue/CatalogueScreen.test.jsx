@@ -1,9 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { archiveProduct } from "../../../src/Api/products";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import {
+    fillField,
+    findButton,
+    findHeading,
+    getButton,
+    pressControl,
+    queryButton,
+} from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import { createSetProduct, createSingleProduct } from "../../helpers/factories";
-import { findHeading } from "../events/helpers";
-import { findProductRow, launchCatalogue } from "./helpers";
+import { launchCatalogue } from "./support/launch";
 
 const findProductRows = () => screen.findAllByRole("button", { name: /^¥/ });
 
@@ -13,7 +20,7 @@ test("an empty catalogue offers to add a product", async () => {
     await launchCatalogue(services);
 
     expect(await findHeading("Add your products")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Add product" })).toBeEnabled();
+    expect(getButton("Add product")).toBeEnabled();
 });
 
 test("rows show the category or set size and the price, with archived products last", async () => {
@@ -37,8 +44,8 @@ test("Reorder is not offered for one product", async () => {
 
     await launchCatalogue(services);
 
-    expect(await findProductRow("Vol.3")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Reorder" })).not.toBeOnTheScreen();
+    expect(await findButton("Vol.3")).toBeOnTheScreen();
+    expect(queryButton("Reorder")).not.toBeOnTheScreen();
 });
 
 describe("search", () => {

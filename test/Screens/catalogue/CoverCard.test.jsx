@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { listRecords } from "../../../src/Api/records";
 import { RECORD_TYPES } from "../../../src/Api/recordTypes";
-import { createTestDevice, pressControl } from "../../helpers/app";
+import { findAlert, findHeading, getButton, pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import { COVER_DATA_URI, createSingleProduct } from "../../helpers/factories";
-import { findAlert, findHeading } from "../events/helpers";
-import { launchProductForm } from "./helpers";
+import { launchProductForm } from "./support/launch";
 
 const PICKED_DATA_URI = "data:image/jpeg;base64,BBBB";
 const UNUSABLE_MESSAGE = "This picture cannot be used. Choose another one.";
@@ -49,7 +49,7 @@ test("Remove cover deletes the stored cover only on Save", async () => {
     const { database } = await launchCoverCard(COVER_DATA_URI);
 
     await pressControl("Remove cover");
-    expect(screen.getByRole("button", { name: "Choose cover" })).toBeOnTheScreen();
+    expect(getButton("Choose cover")).toBeOnTheScreen();
     expect(await listCoverDataUris(database)).toEqual([COVER_DATA_URI]);
 
     await saveProduct();

@@ -1,6 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { archiveProduct, deleteProduct, listProducts } from "../../../src/Api/products";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import {
+    fillField,
+    findAlert,
+    findButton,
+    findHeading,
+    pressControl,
+} from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createSetProduct,
@@ -8,14 +15,8 @@ import {
     createStockedEvent,
 } from "../../helpers/factories";
 import { dumpTables } from "../../helpers/queries";
-import {
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    findHeading,
-    WRITE_FAILED_MESSAGE,
-} from "../events/helpers";
-import { findProductRow, launchProductForm } from "./helpers";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
+import { launchProductForm } from "./support/launch";
 
 describe("archiving", () => {
     test("Archive flags the product in the catalogue", async () => {
@@ -25,7 +26,7 @@ describe("archiving", () => {
 
         await pressControl("Archive");
 
-        expect(await findProductRow("Vol.3")).toHaveTextContent(/Archived/);
+        expect(await findButton("Vol.3")).toHaveTextContent(/Archived/);
     });
 
     test("Unarchive removes the flag", async () => {
@@ -35,7 +36,7 @@ describe("archiving", () => {
 
         await pressControl("Unarchive");
 
-        expect(await findProductRow("Vol.3")).not.toHaveTextContent(/Archived/);
+        expect(await findButton("Vol.3")).not.toHaveTextContent(/Archived/);
     });
 
     test("Archive asks before it discards edits", async () => {
@@ -48,7 +49,7 @@ describe("archiving", () => {
         expect(await listProducts(database)).toMatchObject([{ archived: false }]);
 
         await pressControl("Discard");
-        expect(await findProductRow("Vol.3")).toHaveTextContent(/Archived.*¥500/);
+        expect(await findButton("Vol.3")).toHaveTextContent(/Archived.*¥500/);
     });
 
     test("an empty set cannot be unarchived", async () => {
@@ -82,7 +83,7 @@ describe("deleting", () => {
 
         await pressControl("Archive");
 
-        expect(await findProductRow("Vol.3")).toHaveTextContent(/Archived/);
+        expect(await findButton("Vol.3")).toHaveTextContent(/Archived/);
     });
 
     test("an archived product with sales is refused without an offer to archive", async () => {
@@ -146,8 +147,8 @@ describe("deleting", () => {
         test("the catalogue then shows one set smaller and the empty one archived", async () => {
             await pressControl("Delete");
 
-            expect(await findProductRow("Starter set")).toHaveTextContent(/Set of 1/);
-            expect(await findProductRow("Twin pack")).toHaveTextContent(/Archived/);
+            expect(await findButton("Starter set")).toHaveTextContent(/Set of 1/);
+            expect(await findButton("Twin pack")).toHaveTextContent(/Archived/);
         });
     });
 });

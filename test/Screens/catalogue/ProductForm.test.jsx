@@ -1,16 +1,19 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { listProducts } from "../../../src/Api/products";
 import { updateSettings } from "../../../src/Api/settings";
-import { createTestDevice, fillField, flushUpdates, pressControl } from "../../helpers/app";
-import { createSingleProduct } from "../../helpers/factories";
+import { flushUpdates } from "../../helpers/app";
 import {
-    createMonitoredDevice,
-    failNextStatement,
+    fillField,
     findAlert,
+    findButton,
     findHeading,
-    WRITE_FAILED_MESSAGE,
-} from "../events/helpers";
-import { findProductRow, launchNewProductForm, launchProductForm } from "./helpers";
+    pressButtonTwice,
+    pressControl,
+} from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
+import { createSingleProduct } from "../../helpers/factories";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
+import { launchNewProductForm, launchProductForm } from "./support/launch";
 
 const PRICE_MESSAGE = "Enter a whole number from 0 to 999,999.";
 
@@ -37,7 +40,7 @@ describe("input", () => {
 
         await pressControl("Save");
 
-        expect(await findProductRow("ｱｸｷｰ①")).toHaveTextContent(/¥1,000/);
+        expect(await findButton("ｱｸｷｰ①")).toHaveTextContent(/¥1,000/);
         expect(await listProducts(database)).toMatchObject([{ name: "ｱｸｷｰ①", price: 1000 }]);
     });
 
@@ -108,7 +111,7 @@ describe("options", () => {
 
         await pressControl("Save");
 
-        await findProductRow("Vol.4");
+        await findButton("Vol.4");
         expect(await listProducts(database)).toMatchObject([
             { lowThreshold: 3 },
             { lowThreshold: 8 },
@@ -126,7 +129,7 @@ describe("options", () => {
         await pressControl("18+", "switch");
         await pressControl("Save");
 
-        await findProductRow("Vol.4");
+        await findButton("Vol.4");
         expect(await listProducts(database)).toMatchObject([
             { category: "Books", color: "#C2185B", lowThreshold: 5, ageRestricted: true },
         ]);
@@ -162,7 +165,7 @@ describe("options", () => {
         await pressControl("Books", "radio");
         await pressControl("Save");
 
-        expect(await findProductRow("Vol.3")).toHaveTextContent(/No category/);
+        expect(await findButton("Vol.3")).toHaveTextContent(/No category/);
     });
 });
 
@@ -179,20 +182,15 @@ describe("saving", () => {
         await fillField("Price", "600円");
         await pressControl("Save");
 
-        expect(await findProductRow("Vol.3")).toHaveTextContent(/¥600/);
+        expect(await findButton("Vol.3")).toHaveTextContent(/¥600/);
         expect(await listProducts(database)).toMatchObject([{ ...product, price: 600 }]);
     });
 
     test("a double tap on Save stores one product and goes back one screen", async () => {
         const { services, database } = await createTestDevice();
         await launchFilledForm(services);
-        const saveButton = screen.getByRole("button", { name: "Save" });
 
-        await act(async () => {
-            fireEvent.press(saveButton);
-            fireEvent.press(saveButton);
-        });
-        await flushUpdates();
+        await pressButtonTwice("Save");
 
         expect(await findHeading("Catalogue")).toBeOnTheScreen();
         expect(await listProducts(database)).toHaveLength(1);
@@ -209,7 +207,7 @@ describe("saving", () => {
         expect(await listProducts(database)).toEqual([]);
 
         await pressControl("Save");
-        expect(await findProductRow("Vol.4")).toHaveTextContent(/¥500/);
+        expect(await findButton("Vol.4")).toHaveTextContent(/¥500/);
     });
 });
 

@@ -1,14 +1,11 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { archiveProduct, listProducts } from "../../../src/Api/products";
-import { flushUpdates, pressControl } from "../../helpers/app";
+import { flushUpdates } from "../../helpers/app";
+import { findAlert, getButton, pressControl } from "../../helpers/controls";
+import { createMonitoredDevice } from "../../helpers/devices";
 import { createSingleProduct } from "../../helpers/factories";
-import {
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    WRITE_FAILED_MESSAGE,
-} from "../events/helpers";
-import { launchCatalogue } from "./helpers";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
+import { launchCatalogue } from "./support/launch";
 
 /** Shows Reorder for the products "A", "B" and "C", which follow an archived one. */
 const launchReorder = async () => {
@@ -82,7 +79,7 @@ test("moves that are still being saved survive Done", async () => {
 
     fireRowAction("C", "moveUp");
     fireRowAction("C", "moveUp");
-    fireEvent.press(screen.getByRole("button", { name: "Done" }));
+    fireEvent.press(getButton("Done"));
     await flushUpdates();
 
     await waitFor(async () => expect(await listStoredNames(database)).toEqual(["C", "A", "B"]));

@@ -1,14 +1,21 @@
 import { screen } from "@testing-library/react-native";
 import { archiveProduct, listProducts } from "../../../src/Api/products";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import {
+    fillField,
+    findAlert,
+    findButton,
+    findHeading,
+    getButton,
+    pressControl,
+} from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createSetProduct,
     createSingleProduct,
     createStockedEvent,
 } from "../../helpers/factories";
-import { findAlert, findHeading } from "../events/helpers";
-import { findProductRow, launchNewProductForm, launchProductForm } from "./helpers";
+import { launchNewProductForm, launchProductForm } from "./support/launch";
 
 const SET_SWITCH = "Set of other products";
 const KIND_LOCKED_MESSAGE =
@@ -38,7 +45,7 @@ test("a set is stored with its components and their quantities", async () => {
     await pressControl("Increase Postcard");
     await pressControl("Save");
 
-    expect(await findProductRow("Gift set")).toHaveTextContent(/Set of 3.*¥800/);
+    expect(await findButton("Gift set")).toHaveTextContent(/Set of 3.*¥800/);
     expect((await listProducts(database))[2].components).toEqual([
         { productId: book.id, quantity: 1 },
         { productId: postcard.id, quantity: 2 },
@@ -68,7 +75,7 @@ test("the picker offers no set, archived product or product already in the set",
 
     await pressControl("Add to set");
 
-    expect(screen.getByRole("button", { name: /^¥/ })).toHaveTextContent(/Postcard/);
+    expect(getButton(/^¥/)).toHaveTextContent(/Postcard/);
 });
 
 test("a product that becomes a set cannot contain itself", async () => {

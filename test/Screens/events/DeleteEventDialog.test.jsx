@@ -5,23 +5,17 @@ import { createExpense } from "../../../src/Api/expenses";
 import { voidSale } from "../../../src/Api/sales";
 import { addStock } from "../../../src/Api/stock";
 import { saveStockCounts } from "../../../src/Api/stockCounts";
-import { createTestDevice, pressControl } from "../../helpers/app";
+import { findAlert, findHeading, pressControl, queryButton } from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createPlannedEvent,
     createStockedEvent,
     fillCart,
 } from "../../helpers/factories";
+import { chooseEventAction, launchEvents } from "../../helpers/navigation";
 import { dumpTables } from "../../helpers/queries";
-import {
-    chooseEventAction,
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    findHeading,
-    launchEvents,
-    WRITE_FAILED_MESSAGE,
-} from "./helpers";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
 
 const CART_WARNING = "The unfinished cart will be discarded.";
 
@@ -39,7 +33,7 @@ test("an event whose only sale is voided cannot be deleted", async () => {
     await launchDeleteDialog(services);
 
     expect(await findHeading("This event cannot be deleted")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Delete" })).not.toBeOnTheScreen();
+    expect(queryButton("Delete")).not.toBeOnTheScreen();
 });
 
 test("the confirmation lists the records that are deleted with the event", async () => {

@@ -1,17 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { listEvents } from "../../../src/Api/events";
-import { createTestDevice, fillField, flushUpdates, pressControl } from "../../helpers/app";
+import { flushUpdates } from "../../helpers/app";
 import { setCurrentTime, setDeviceUtcOffset } from "../../helpers/clock";
+import { fillField, findAlert, findHeading, getButton, pressControl } from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
 import { createOpenEvent } from "../../helpers/factories";
-import {
-    chooseEventAction,
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    findHeading,
-    launchEvents,
-    WRITE_FAILED_MESSAGE,
-} from "./helpers";
+import { chooseEventAction, launchEvents } from "../../helpers/navigation";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
 
 const pickDate = async isoDate => {
     await pressControl(/^Date: /);
@@ -55,7 +50,7 @@ describe("early in the morning in Japan", () => {
 
         await launchNewEventForm(services);
 
-        expect(screen.getByRole("button", { name: "Date: Aug 15, 2027" })).toBeOnTheScreen();
+        expect(getButton("Date: Aug 15, 2027")).toBeOnTheScreen();
     });
 });
 

@@ -1,13 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { voidSale } from "../../../src/Api/sales";
-import { createTestDevice, pressControl, renderApp } from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
+import { findHeading, listLabels, pressControl } from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createOpenEvent,
     createPlannedEvent,
     createStockedEvent,
 } from "../../helpers/factories";
-import { createMonitoredDevice, failNextStatement, findHeading, launchEvents } from "./helpers";
+import { launchEvents, openEvents } from "../../helpers/navigation";
+import { failNextStatement } from "../../helpers/writeFailures";
 
 test("a fresh install is asked to create its first event", async () => {
     const { services } = await createTestDevice();
@@ -25,8 +28,7 @@ test("events are listed with their date and status, the latest date first", asyn
 
     await launchEvents(services);
 
-    const rows = await screen.findAllByRole("radio");
-    expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+    expect(await listLabels("radio")).toEqual([
         "Winter Fair, Dec 30, 2027, Planned",
         "Summer Fair, Aug 15, 2027, Open",
         "Spring Fair, May 5, 2027, Closed",
@@ -63,7 +65,7 @@ test("a list that failed to load appears after Retry", async () => {
     await createPlannedEvent(database);
     await renderApp(services);
     failNextStatement(services, "SELECT event_id AS id");
-    await pressControl(/^Event: /);
+    await openEvents();
     expect(await findHeading("Could not load")).toBeOnTheScreen();
 
     await pressControl("Retry");

@@ -1,36 +1,27 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { updateSettings } from "../../../src/Api/settings";
 import { DomainError } from "../../../src/Domain/DomainError";
-import { hideToast } from "../../../src/Stores/toastStore";
-import {
-    createTestDevice,
-    flushUpdates,
-    openTab,
-    pressControl,
-    renderApp,
-} from "../../helpers/app";
+import { flushUpdates } from "../../helpers/app";
+import { findAlert, getButton, pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import {
     copySale,
     createCompletedSale,
     createOpenEvent,
     createStockedEvent,
 } from "../../helpers/factories";
+import { getSharedFile } from "../../helpers/files";
+import { launchTab } from "../../helpers/navigation";
 import { dumpTables } from "../../helpers/queries";
-import { openStats } from "../stats/support";
 
 let services, database, product, sale;
 
 const openExport = async () => {
-    await openStats(services);
+    await launchTab(services, "Stats");
     await pressControl("Export");
-    await flushUpdates();
 };
 
-const readSharedFile = () =>
-    services.fileSystem.readTextFile(services.shareSheet.shareFile.mock.lastCall[0].path);
-
 beforeEach(async () => {
-    hideToast();
     ({ services, database } = await createTestDevice());
     const stockedEvent = await createStockedEvent({ database });
     product = stockedEvent.product;
@@ -55,7 +46,7 @@ describe("preview", () => {
         await pressControl("Share");
 
         const preview = await screen.findByText(/Gross total +¥1,000/);
-        expect(preview.props.children).toBe(await readSharedFile());
+        expect(preview.props.children).toBe(getSharedFile(services).text);
     });
 
     test("the CSV preview has the first ten rows and the row count", async () => {
@@ -77,7 +68,7 @@ describe("preview", () => {
         expect(
             await screen.findByRole("button", { name: "Share", disabled: true }),
         ).toBeOnTheScreen();
-        expect(screen.getByRole("button", { name: "Save to files" })).toBeDisabled();
+        expect(getButton("Save to files")).toBeDisabled();
     });
 });
 
@@ -92,7 +83,7 @@ describe("delivery", () => {
 
         await pressControl("Save to files");
 
-        expect(await screen.findByRole("alert", { name: "File saved" })).toBeOnTheScreen();
+        expect(await findAlert("File saved")).toBeOnTheScreen();
         expect(services.documentPicker.saveDocument.mock.calls).toMatchObject([[{ fileName }]]);
     });
 
@@ -104,27 +95,25 @@ describe("delivery", () => {
 
         await pressControl("Share");
 
-        expect(await screen.findByRole("alert", { name: "File shared" })).toBeOnTheScreen();
-        expect(await readSharedFile()).toContain(
+        expect(await findAlert("File shared")).toBeOnTheScreen();
+        expect(getSharedFile(services).text).toContain(
             "<small>Gross total</small><strong>¥1,500</strong>",
         );
     });
 
     test("the file is in the app's language", async () => {
         await updateSettings(database, { language: "ja" });
-        await renderApp(services);
-        await openTab("集計");
-        await flushUpdates();
+        await launchTab(services, "集計");
         await pressControl("書き出し");
 
         await pressControl("共有");
 
-        expect(await readSharedFile()).toContain("<h1>頒布レポート</h1>");
+        expect(getSharedFile(services).text).toContain("<h1>頒布レポート</h1>");
     });
 
     test("a double tap on Share opens one share sheet", async () => {
         await openExport();
-        const shareButton = screen.getByRole("button", { name: "Share" });
+        const shareButton = getButton("Share");
 
         fireEvent.press(shareButton);
         fireEvent.press(shareButton);
@@ -139,7 +128,7 @@ describe("delivery", () => {
 
         await pressControl("Share");
 
-        expect(await screen.findByRole("alert", { name: "Share sheet closed" })).toBeOnTheScreen();
+        expect(await findAlert("Share sheet closed")).toBeOnTheScreen();
     });
 
     test("a cancelled save says so", async () => {
@@ -148,9 +137,7 @@ describe("delivery", () => {
 
         await pressControl("Save to files");
 
-        expect(
-            await screen.findByRole("alert", { name: "Saving was cancelled" }),
-        ).toBeOnTheScreen();
+        expect(await findAlert("Saving was cancelled")).toBeOnTheScreen();
     });
 
     test.each([
@@ -167,7 +154,7 @@ describe("delivery", () => {
 
         await pressControl("Share");
 
-        expect(await screen.findByRole("alert", { name: message })).toBeOnTheScreen();
+        expect(await findAlert(message)).toBeOnTheScreen();
         expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
         expect(await dumpTables(database)).toEqual(originalTables);
     });

@@ -5,21 +5,22 @@ import { listRecords } from "../../../src/Api/records";
 import { RECORD_TYPES } from "../../../src/Api/recordTypes";
 import { setPaymentMethod, voidSale } from "../../../src/Api/sales";
 import { updateSettings } from "../../../src/Api/settings";
-import { fillField, pressControl } from "../../helpers/app";
+import {
+    fillField,
+    findAlert,
+    findButton,
+    findHeading,
+    pressControl,
+} from "../../helpers/controls";
+import { createMonitoredDevice } from "../../helpers/devices";
 import {
     createCashPayment,
     createCompletedSale,
     createOpenEvent,
     createStockedProduct,
 } from "../../helpers/factories";
-import {
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    findHeading,
-    WRITE_FAILED_MESSAGE,
-} from "../events/helpers";
-import { findStepRow, launchStep } from "./helpers";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
+import { launchStep } from "./support/launch";
 
 /** Creates an open event whose starting change is 3,000. */
 const createCashBox = async () => {
@@ -132,7 +133,7 @@ describe("counting yen", () => {
         await fillField("¥500", text);
         await pressControl("Save count");
 
-        expect(await findStepRow("Cash count")).toHaveTextContent(expectedState);
+        expect(await findButton("Cash count")).toHaveTextContent(expectedState);
     });
 
     test("an invalid quantity gets a message, and nothing is stored", async () => {
@@ -177,6 +178,6 @@ describe("counting another currency", () => {
         await fillField("Cash in the box", "NT$12,500");
         await pressControl("Save count");
 
-        expect(await findStepRow("Cash count")).toHaveTextContent(/Over by NT\$9,500/);
+        expect(await findButton("Cash count")).toHaveTextContent(/Over by NT\$9,500/);
     });
 });

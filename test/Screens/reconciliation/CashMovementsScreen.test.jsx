@@ -2,17 +2,11 @@ import { screen } from "@testing-library/react-native";
 import { createCashMovement } from "../../../src/Api/cash";
 import { listRecords } from "../../../src/Api/records";
 import { RECORD_TYPES } from "../../../src/Api/recordTypes";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import { fillField, findAlert, findHeading, pressControl } from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
 import { createOpenEvent } from "../../helpers/factories";
-import {
-    chooseEventAction,
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    findHeading,
-    launchEvents,
-    WRITE_FAILED_MESSAGE,
-} from "../events/helpers";
+import { chooseEventAction, launchEvents } from "../../helpers/navigation";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
 
 const launchCashMovements = async services => {
     await launchEvents(services);

@@ -1,15 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { setConsignment } from "../../../src/Api/consignments";
 import { addStock, adjustStock } from "../../../src/Api/stock";
-import { createTestDevice, pressControl } from "../../helpers/app";
+import { findAlert, findHeading, getButton, pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createSetProduct,
     createStockedEvent,
     createStockedProduct,
 } from "../../helpers/factories";
-import { findAlert, findHeading } from "../events/helpers";
-import { launchStep } from "./helpers";
+import { getSharedFile } from "../../helpers/files";
+import { launchStep } from "./support/launch";
 
 const createConsignedProduct = async (database, { event, consignorName, ...fields }) => {
     const product = await createStockedProduct(database, { event, ...fields });
@@ -40,7 +41,7 @@ test("an event without consigned products offers the way to Stock", async () => 
     await launchConsignment(services);
 
     expect(await findHeading("No consigned products")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Go to Stock" })).toBeEnabled();
+    expect(getButton("Go to Stock")).toBeEnabled();
 });
 
 test("a consignor's card accounts for every copy and the amount owed", async () => {
@@ -92,9 +93,8 @@ test("a shared statement holds that consignor's figures and no one else's", asyn
     await pressControl("Share statement: Studio Komorebi");
 
     await findAlert("File shared");
-    const [file] = services.shareSheet.shareFile.mock.lastCall;
-    const statement = await services.fileSystem.readTextFile(file.path);
-    expect(file.fileName).toBe("hanpucho_Studio Komorebi_Summer Fair_2027-08-15.txt");
+    const { fileName, text: statement } = getSharedFile(services);
+    expect(fileName).toBe("hanpucho_Studio Komorebi_Summer Fair_2027-08-15.txt");
     expect(statement).toMatch(/To return +8/);
     expect(statement.match(/¥[\d,]+/g)).toEqual(["¥300", "¥300"]);
     expect(statement).not.toMatch(/Moonlit Press|Anthology|Vol\.3/);

@@ -4,7 +4,16 @@ import { setConsignment } from "../../../src/Api/consignments";
 import { createExpense } from "../../../src/Api/expenses";
 import { saveStockCounts } from "../../../src/Api/stockCounts";
 import { listAutomaticBackups } from "../../../src/Workflows/backup";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import { listBackupTriggers } from "../../helpers/backups";
+import {
+    fillField,
+    findAlert,
+    findButton,
+    findHeading,
+    pressControl,
+    queryButton,
+} from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createOpenEvent,
@@ -12,14 +21,9 @@ import {
     createStockedEvent,
     createStockedProduct,
 } from "../../helpers/factories";
-import {
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    findHeading,
-    listBackupTriggers,
-} from "../events/helpers";
-import { findStepRow, launchCloseOut, launchStep } from "./helpers";
+import { getSharedFile } from "../../helpers/files";
+import { failNextStatement } from "../../helpers/writeFailures";
+import { launchCloseOut, launchStep } from "./support/launch";
 
 describe("steps", () => {
     test("an untouched event shows every step as not done", async () => {
@@ -28,10 +32,10 @@ describe("steps", () => {
 
         await launchCloseOut(services);
 
-        expect(await findStepRow("Cash count")).toHaveTextContent(/Not counted/);
-        expect(await findStepRow("Stock count")).toHaveTextContent(/Not counted/);
-        expect(await findStepRow("Expenses")).toHaveTextContent(/None/);
-        expect(await findStepRow("Consignment")).toHaveTextContent(/None/);
+        expect(await findButton("Cash count")).toHaveTextContent(/Not counted/);
+        expect(await findButton("Stock count")).toHaveTextContent(/Not counted/);
+        expect(await findButton("Expenses")).toHaveTextContent(/None/);
+        expect(await findButton("Consignment")).toHaveTextContent(/None/);
         expect(await screen.findByText("Not backed up yet")).toBeOnTheScreen();
     });
 
@@ -50,10 +54,10 @@ describe("steps", () => {
 
         await launchCloseOut(services);
 
-        expect(await findStepRow("Cash count")).toHaveTextContent(/Short by ¥100/);
-        expect(await findStepRow("Stock count")).toHaveTextContent(/1 of 2 counted · 1 difference/);
-        expect(await findStepRow("Expenses")).toHaveTextContent(/¥800/);
-        expect(await findStepRow("Consignment")).toHaveTextContent(/¥1,000 owed/);
+        expect(await findButton("Cash count")).toHaveTextContent(/Short by ¥100/);
+        expect(await findButton("Stock count")).toHaveTextContent(/1 of 2 counted · 1 difference/);
+        expect(await findButton("Expenses")).toHaveTextContent(/¥800/);
+        expect(await findButton("Consignment")).toHaveTextContent(/¥1,000 owed/);
     });
 
     test("Export is unavailable before the first sale", async () => {
@@ -63,7 +67,7 @@ describe("steps", () => {
         await launchCloseOut(services);
 
         expect(await screen.findByText("No sales at this event yet")).toBeOnTheScreen();
-        expect(screen.queryByRole("button", { name: "Export" })).not.toBeOnTheScreen();
+        expect(queryButton("Export")).not.toBeOnTheScreen();
     });
 
     test("Export covers the close-out's event, not the selected one", async () => {
@@ -76,8 +80,7 @@ describe("steps", () => {
         await pressControl("Share");
 
         await findAlert("File shared");
-        const [file] = services.shareSheet.shareFile.mock.lastCall;
-        expect(file.fileName).toMatch(/^hanpucho_Summer Fair_2027-08-15\./);
+        expect(getSharedFile(services).fileName).toMatch(/^hanpucho_Summer Fair_2027-08-15\./);
     });
 
     test("the backup step shows that a backup was saved", async () => {

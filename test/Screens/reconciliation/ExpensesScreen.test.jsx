@@ -4,20 +4,15 @@ import { setConsignment } from "../../../src/Api/consignments";
 import { createExpense } from "../../../src/Api/expenses";
 import { listRecords } from "../../../src/Api/records";
 import { RECORD_TYPES } from "../../../src/Api/recordTypes";
-import { fillField, pressControl } from "../../helpers/app";
+import { fillField, findAlert, findHeading, getButton, pressControl } from "../../helpers/controls";
+import { createMonitoredDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createStockedEvent,
     createStockedProduct,
 } from "../../helpers/factories";
-import {
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    findHeading,
-    WRITE_FAILED_MESSAGE,
-} from "../events/helpers";
-import { launchStep } from "./helpers";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
+import { launchStep } from "./support/launch";
 
 /** Creates an open event with ¥5,000 of sales and a ¥800 travel expense. */
 const createEventWithExpense = async () => {
@@ -67,9 +62,7 @@ test("a new expense is listed and can turn the profit into a loss", async () => 
     await pressControl("Save");
 
     expect(await screen.findByLabelText("Profit −¥7,800")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Printing" })).toHaveTextContent(
-        /50 copies.*¥12,000/,
-    );
+    expect(getButton("Printing")).toHaveTextContent(/50 copies.*¥12,000/);
 });
 
 test("an expense without an amount gets a message", async () => {

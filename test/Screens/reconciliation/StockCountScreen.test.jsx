@@ -2,7 +2,14 @@ import { screen } from "@testing-library/react-native";
 import { voidSale } from "../../../src/Api/sales";
 import { listStockMovements } from "../../../src/Api/stock";
 import { saveStockCounts } from "../../../src/Api/stockCounts";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import {
+    fillField,
+    findAlert,
+    findButton,
+    findHeading,
+    pressControl,
+} from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createOpenEvent,
@@ -13,8 +20,7 @@ import {
     createStockedProduct,
 } from "../../helpers/factories";
 import { getRemainingCount } from "../../helpers/queries";
-import { findAlert, findHeading } from "../events/helpers";
-import { findStepRow, launchStep } from "./helpers";
+import { launchStep } from "./support/launch";
 
 /** Creates an open event with 10 of "Vol.3" and 30 of "Postcard". */
 const createStock = async () => {
@@ -59,7 +65,7 @@ describe("counting", () => {
         await fillField("Vol.3", "0");
         await pressControl("Save count");
 
-        expect(await findStepRow("Stock count")).toHaveTextContent(/1 of 2 counted · 1 difference/);
+        expect(await findButton("Stock count")).toHaveTextContent(/1 of 2 counted · 1 difference/);
         expect(await getRemainingCount(database, { event, product })).toBe(10);
     });
 
@@ -129,7 +135,7 @@ describe("Adjust to match", () => {
         await pressControl("Back");
 
         expect(screen.queryByText("Discard your changes?")).not.toBeOnTheScreen();
-        expect(await findStepRow("Stock count")).toHaveTextContent(/1 of 2 counted · Matching/);
+        expect(await findButton("Stock count")).toHaveTextContent(/1 of 2 counted · Matching/);
     });
 
     test("another product's typed count stays, and leaving asks about it", async () => {

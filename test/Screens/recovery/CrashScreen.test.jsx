@@ -1,14 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import {
-    createTestDevice,
-    flushUpdates,
-    openTab,
-    pressControl,
-    renderApp,
-} from "../../helpers/app";
+import { pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import { createCompletedSale, createStockedEvent, fillCart } from "../../helpers/factories";
+import { getSharedFile } from "../../helpers/files";
 import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
-import { renderFailingApp } from "./support";
+import { launchEvents, openTab } from "../../helpers/navigation";
+import { renderFailingApp } from "./support/launch";
 
 const FailingDatePicker = () => {
     throw new Error("FailingDatePicker: render error");
@@ -17,8 +14,7 @@ const FailingDatePicker = () => {
 let services;
 
 const triggerRenderError = async () => {
-    await renderApp(services);
-    await pressControl(/^Event: /);
+    await launchEvents(services);
     await pressControl("New event");
     await pressControl(/^Date/);
 };
@@ -60,8 +56,7 @@ test("the data can be backed up from the crash screen", async () => {
 
     await pressControl("Share");
 
-    const [{ path }] = services.shareSheet.shareFile.mock.lastCall;
-    expect(JSON.parse(services.fileSystem.files.get(path)).sales).toMatchObject([{ total: 500 }]);
+    expect(JSON.parse(getSharedFile(services).text).sales).toMatchObject([{ total: 500 }]);
 });
 
 test("Retry reads the shared state again after its query failed", async () => {
@@ -71,6 +66,5 @@ test("Retry reads the shared state again after its query failed", async () => {
     await pressControl("Retry");
 
     await openTab("Stats");
-    await flushUpdates();
     expect(await screen.findByLabelText("Gross total ¥500")).toBeOnTheScreen();
 });

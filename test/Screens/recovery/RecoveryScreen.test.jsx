@@ -1,12 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../fakes/services";
-import { createTestDevice, flushUpdates, openTab, pressControl } from "../../helpers/app";
+import { findButton, getButton, pressControl, queryButton } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import { createStockedEvent } from "../../helpers/factories";
 import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
+import { openTab } from "../../helpers/navigation";
 import { dumpTables } from "../../helpers/queries";
-import { renderFailingApp } from "./support";
+import { renderFailingApp } from "./support/launch";
 
-const queryRestoreButton = () => screen.queryByRole("button", { name: /Choose a backup file/ });
+const queryRestoreButton = () => queryButton(/Choose a backup file/);
 
 test("a failed migration is reported and leaves no table", async () => {
     const sqlite = createMonitoredSqlite();
@@ -31,8 +33,7 @@ test("Retry opens the data after a temporary failure", async () => {
     await pressControl("Retry");
 
     await openTab("Register");
-    await flushUpdates();
-    expect(await screen.findByRole("button", { name: /^Event: Summer Fair/ })).toBeOnTheScreen();
+    expect(await findButton(/^Event: Summer Fair/)).toBeOnTheScreen();
 });
 
 test("a full disk asks for free space and does not offer Restore", async () => {
@@ -69,5 +70,5 @@ test("the recovery screen is in the device's language", async () => {
 
     await renderFailingApp(services);
 
-    expect(screen.getByRole("button", { name: /バックアップファイルを選ぶ/ })).toBeOnTheScreen();
+    expect(getButton(/バックアップファイルを選ぶ/)).toBeOnTheScreen();
 });

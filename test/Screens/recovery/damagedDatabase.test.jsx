@@ -2,20 +2,17 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "n
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
-import { hideToast } from "../../../src/Stores/toastStore";
 import { listAutomaticBackups, saveAutomaticBackup } from "../../../src/Workflows/backup";
-import { createPickedDocument } from "../../fakes/services";
 import { createFakeSqlite } from "../../fakes/sqlite";
-import {
-    createTestDevice,
-    flushUpdates,
-    openTab,
-    pressControl,
-    renderApp,
-} from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
+import { findAlert, findHeading, pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import { createCompletedSale, createStockedEvent } from "../../helpers/factories";
+import { stubPickedDocument } from "../../helpers/files";
 import { createMonitoredSqlite } from "../../helpers/monitoredSqlite";
-import { renderFailingApp } from "./support";
+import { openTab } from "../../helpers/navigation";
+import { failNextStatement } from "../../helpers/writeFailures";
+import { renderFailingApp } from "./support/launch";
 
 let directory, path, services, database;
 
@@ -32,8 +29,7 @@ const damageRootPage = async name => {
     return bytes;
 };
 
-const findRecoveryHeading = () =>
-    screen.findByRole("heading", { name: "Your data could not be opened" });
+const findRecoveryHeading = () => findHeading("Your data could not be opened");
 
 const restoreAutomaticBackup = async () => {
     await pressControl(/When an event closed/);
@@ -41,7 +37,6 @@ const restoreAutomaticBackup = async () => {
 };
 
 beforeEach(async () => {
-    hideToast();
     directory = mkdtempSync(join(tmpdir(), "hanpucho-"));
     path = join(directory, "test.db");
     const sqlite = createMonitoredSqlite(createFakeSqlite({ path }));
@@ -69,7 +64,6 @@ test("a damaged page that a later screen reads leads to the recovery screen", as
     await renderApp(services);
 
     await openTab("Stats");
-    await flushUpdates();
 
     expect(await findRecoveryHeading()).toBeOnTheScreen();
 });
@@ -81,7 +75,6 @@ test("restoring an automatic backup brings the sales back", async () => {
     await restoreAutomaticBackup();
 
     await openTab("Stats");
-    await flushUpdates();
     expect(await screen.findByLabelText("Gross total ¥1,000")).toBeOnTheScreen();
 });
 
@@ -92,7 +85,6 @@ test("the restore renames the unreadable file and saves no automatic backup", as
     await restoreAutomaticBackup();
 
     await openTab("Settings");
-    await flushUpdates();
     const renamedFileName = readdirSync(directory).find(name => name.includes("unreadable"));
     expect(readFileSync(join(directory, renamedFileName)).equals(damagedBytes)).toBe(true);
     expect(await listAutomaticBackups(services)).toHaveLength(1);
@@ -100,14 +92,12 @@ test("the restore renames the unreadable file and saves no automatic backup", as
 
 test("a refused file leaves the database file where it is", async () => {
     await damageRootPage("app_state");
-    services.documentPicker.pickDocument.mockResolvedValueOnce(
-        createPickedDocument({ text: "{}" }),
-    );
+    stubPickedDocument(services, { text: "{}" });
     await renderFailingApp(services);
 
     await pressControl(/Choose a backup file/);
 
-    expect(await screen.findByRole("heading", { name: "File not recognised" })).toBeOnTheScreen();
+    expect(await findHeading("File not recognised")).toBeOnTheScreen();
     expect(readdirSync(directory)).toEqual(["test.db"]);
 });
 
@@ -115,15 +105,13 @@ describe("when the restore fails", () => {
     beforeEach(async () => {
         await damageRootPage("app_state");
         await renderFailingApp(services);
-        services.sqlite.failOnce(sql => sql.startsWith("INSERT INTO sales"));
+        failNextStatement(services, "INSERT INTO sales");
         await restoreAutomaticBackup();
     });
 
     test("the screen says so", async () => {
         expect(
-            await screen.findByRole("alert", {
-                name: /^The backup could not be restored\. Your data has not changed/,
-            }),
+            await findAlert(/^The backup could not be restored\. Your data has not changed/),
         ).toBeOnTheScreen();
     });
 
@@ -131,7 +119,6 @@ describe("when the restore fails", () => {
         await pressControl("Replace data");
 
         await openTab("Stats");
-        await flushUpdates();
         expect(await screen.findByLabelText("Gross total ¥1,000")).toBeOnTheScreen();
     });
 });

@@ -1,14 +1,9 @@
 import { act } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { flushUpdates } from "../../helpers/app";
-import {
-    expandCart,
-    getCartSummary,
-    pressButtons,
-    queryHeading,
-    tapTiles,
-} from "./support/controls";
-import { launchRegister } from "./support/launch";
+import { pressButtons, pressControl, queryHeading } from "../../helpers/controls";
+import { launchRegister, tapTiles } from "../../helpers/register";
+import { expandCart, getCartSummary } from "./support/controls";
 
 const backHandlers = new Set();
 
@@ -35,7 +30,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test("the back button closes only the top sheet", async () => {
     await expandCart();
-    await pressButtons("Change price: Vol.3, ¥500");
+    await pressControl("Change price: Vol.3, ¥500");
 
     await pressBackButton();
 
@@ -56,7 +51,7 @@ test.each([
     ["cart sheet", "Keypad"],
     ["customer display", "Total ¥500"],
 ])("the back button closes the %s and keeps the cart", async (_overlayName, buttonName) => {
-    await pressButtons(buttonName);
+    await pressControl(buttonName);
 
     await pressBackButton();
 

@@ -1,25 +1,18 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { pressControl } from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
+import { getButton, pressButtons, pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { fillCart } from "../../helpers/factories";
-import {
-    expandCart,
-    getButton,
-    getCartSummary,
-    getTile,
-    longPressTile,
-    pressButtons,
-    sellProducts,
-    tapTiles,
-} from "./support/controls";
-import { createSellingDevice, launchRegister, renderRegister } from "./support/launch";
-import { listStoredSaleLines, listStoredSales } from "./support/sales";
+import { listStoredSaleLines, listStoredSales } from "../../helpers/queries";
+import { getTile, launchRegister, sellProducts, tapTiles } from "../../helpers/register";
+import { expandCart, getCartSummary, longPressTile } from "./support/controls";
 
 describe("undo", () => {
     test("takes back the last tile tap", async () => {
         await launchRegister();
         await tapTiles("Vol.3", "Postcard", "Vol.3");
 
-        await pressButtons("Undo last tap");
+        await pressControl("Undo last tap");
 
         expect(getCartSummary()).toHaveAccessibleName("Cart, 2 items, Vol.3 × 1, Postcard × 1");
     });
@@ -28,7 +21,7 @@ describe("undo", () => {
         await launchRegister();
         await tapTiles("Vol.3");
 
-        await pressButtons("Undo last tap");
+        await pressControl("Undo last tap");
 
         for (const name of ["Undo last tap", "Exact", "¥1,000", "Keypad", "Complete"]) {
             expect(getButton(name)).toBeDisabled();
@@ -70,7 +63,7 @@ describe("the long-press stepper", () => {
 test("a tap on a line of 999 is refused with a message", async () => {
     const { services, database, book } = await createSellingDevice();
     await fillCart(database, { product: book, quantity: 999 });
-    await renderRegister(services);
+    await renderApp(services);
 
     await tapTiles("Vol.3");
 
@@ -83,7 +76,7 @@ test("Clear cart empties the cart and returns to the grid", async () => {
     await tapTiles("Vol.3");
     await expandCart();
 
-    await pressButtons("Clear cart");
+    await pressControl("Clear cart");
 
     expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 10 left");
 });
@@ -100,7 +93,7 @@ describe("Free copy", () => {
     test("completes with received 0 and counts in stock", async () => {
         const database = await launchWithFreeLine();
 
-        await pressButtons("Complete");
+        await pressControl("Complete");
 
         expect(await listStoredSales(database)).toMatchObject([{ total: 0, received: 0 }]);
         expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 8 left");
@@ -108,7 +101,7 @@ describe("Free copy", () => {
 
     test("leaves the next tile tap as a paid line", async () => {
         const database = await launchWithFreeLine();
-        await pressButtons("Close");
+        await pressControl("Close");
 
         await sellProducts("Vol.3");
 
@@ -150,7 +143,7 @@ describe("a price override", () => {
 
     test("is removed by Reset", async () => {
         await launchWithTypedPrice();
-        await pressButtons("Apply price");
+        await pressControl("Apply price");
 
         await pressButtons("Change price: Vol.3, ¥800", "Reset");
 

@@ -1,18 +1,20 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { pressControl } from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
+import { pressButtons, pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createCashPayment, createPlannedEvent, fillCart } from "../../helpers/factories";
+import { chooseEvent, openTab } from "../../helpers/navigation";
+import { listStoredSales } from "../../helpers/queries";
 import {
     getChangeField,
     getTile,
-    pressButtons,
+    launchRegister,
     pressQuickAmounts,
     sellProducts,
-    switchTab,
     tapTiles,
-} from "./support/controls";
-import { createSellingDevice, launchRegister, renderRegister } from "./support/launch";
-import { listSaleRowLabels, listStoredSales, openSaleDetail } from "./support/sales";
+} from "../../helpers/register";
+import { listSaleRowLabels, openSaleDetail } from "../../helpers/saleRows";
 
 describe("tap counts", () => {
     test("one item paid exactly takes 3 taps", async () => {
@@ -32,7 +34,7 @@ describe("tap counts", () => {
 
         await tapTiles("Vol.3", "Vol.3", "Vol.3");
         await pressQuickAmounts("¥1,000", "¥1,000");
-        await pressButtons("Complete");
+        await pressControl("Complete");
 
         expect(await listStoredSales(database)).toMatchObject([
             { total: 1500, received: 2000, change: 500 },
@@ -44,7 +46,7 @@ describe("tap counts", () => {
         const { database } = await launchRegister({ settings: { startAtExact: true } });
 
         await tapTiles("Vol.3");
-        await pressButtons("Complete");
+        await pressControl("Complete");
 
         expect(await listStoredSales(database)).toMatchObject([{ total: 500, received: 500 }]);
     });
@@ -55,7 +57,7 @@ describe("tap counts", () => {
         await sellProducts("Vol.3");
         await sellProducts("Postcard");
 
-        expect(listSaleRowLabels()).toEqual(["Postcard × 1, ¥300", "Vol.3 × 1, ¥500"]);
+        expect(await listSaleRowLabels()).toEqual(["Postcard × 1, ¥300", "Vol.3 × 1, ¥500"]);
     });
 });
 
@@ -69,9 +71,9 @@ describe("the change of the last sale", () => {
             product: device.postcard,
             payment: createCashPayment(1000),
         });
-        await renderRegister(device.services);
+        await renderApp(device.services);
         AccessibilityInfo.announceForAccessibility.mockClear();
-        await pressButtons("Complete");
+        await pressControl("Complete");
     });
 
     test("is announced", () => {
@@ -81,9 +83,9 @@ describe("the change of the last sale", () => {
     });
 
     test("stays after a setting is saved on another tab", async () => {
-        await switchTab("Settings");
+        await openTab("Settings");
         await pressControl("Sound", "switch");
-        await switchTab("Register");
+        await openTab("Register");
 
         expect(screen.getByText("Change ¥700")).toBeOnTheScreen();
     });
@@ -110,9 +112,8 @@ describe("the change of the last sale", () => {
     });
 
     test("is removed by an event change", async () => {
-        await pressButtons(/^Event: /);
-        await pressControl(/^Winter Fair/, "radio");
-        await pressButtons("Switch to the open event");
+        await chooseEvent(/^Winter Fair/);
+        await pressControl("Switch to the open event");
 
         expect(getChangeField()).toHaveAccessibleName("Change ¥0");
     });

@@ -1,6 +1,8 @@
-import { longPressTile, pressButtons, sellProducts, tapTiles } from "./support/controls";
-import { launchRegister } from "./support/launch";
-import { listStoredSales } from "./support/sales";
+import { pressButtons } from "../../helpers/controls";
+import { listStoredSales } from "../../helpers/queries";
+import { launchRegister, sellProducts, tapTiles } from "../../helpers/register";
+import { failNextStatement } from "../../helpers/writeFailures";
+import { longPressTile } from "./support/controls";
 
 const ALL_FEEDBACK = [["error"], ["add"], ["complete"]];
 
@@ -12,7 +14,7 @@ test.each([
     "error, add and complete follow soundOn $soundOn and hapticsOn $hapticsOn",
     async ({ expectedSounds, expectedHaptics, ...settings }) => {
         const { services, database } = await launchRegister({ settings });
-        services.sqlite.failOnce(sql => sql.startsWith("UPDATE app_state"));
+        failNextStatement(services, "UPDATE app_state");
 
         await tapTiles("Vol.3");
         await sellProducts("Vol.3");

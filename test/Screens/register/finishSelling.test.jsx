@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { getEvent } from "../../../src/Api/events";
-import { pressButtons, queryHeading } from "./support/controls";
-import { launchRegister } from "./support/launch";
+import { findHeading, pressButtons, pressControl } from "../../helpers/controls";
+import { launchRegister } from "../../helpers/register";
 
 test("Finish selling closes the event and opens its close-out", async () => {
     const { database, event } = await launchRegister();
 
     await pressButtons("Finish selling", "Close event");
 
-    expect(queryHeading("Close-out")).toBeOnTheScreen();
+    expect(await findHeading("Close-out")).toBeOnTheScreen();
     expect(await getEvent(database, event.id)).toMatchObject({ status: "closed" });
 });
 
@@ -16,7 +16,7 @@ test("Done in the close-out of a just closed event shows Stats", async () => {
     await launchRegister();
     await pressButtons("Finish selling", "Close event");
 
-    await pressButtons("Done");
+    await pressControl("Done");
 
     expect(screen.getByRole("tab", { name: "Stats" })).toBeSelected();
 });

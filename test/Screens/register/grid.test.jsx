@@ -1,6 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { archiveProduct } from "../../../src/Api/products";
-import { fillField, pressControl } from "../../helpers/app";
+import { relaunchApp, renderApp } from "../../helpers/app";
+import {
+    fillField,
+    getButton,
+    getLabel,
+    pressButtons,
+    pressControl,
+    queryHeading,
+} from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import {
     createSetProduct,
     createSingleProduct,
@@ -8,15 +17,12 @@ import {
     fillCart,
 } from "../../helpers/factories";
 import {
-    getButton,
     getTile,
+    launchRegister,
     listTileNames,
-    pressButtons,
-    queryHeading,
     sellProducts,
     tapTiles,
-} from "./support/controls";
-import { createSellingDevice, launchRegister, relaunchApp, renderRegister } from "./support/launch";
+} from "../../helpers/register";
 
 describe("tiles", () => {
     test("state the price, remaining count and flags of each unarchived product", async () => {
@@ -27,9 +33,9 @@ describe("tiles", () => {
         await createSetProduct(database, { components: [{ product: book, quantity: 3 }] });
         await archiveProduct(database, postcard.id);
 
-        await renderRegister(services);
+        await renderApp(services);
 
-        expect(listTileNames().map(name => getTile(name).props.accessibilityLabel)).toEqual([
+        expect(listTileNames().map(name => getLabel(getTile(name)))).toEqual([
             "Vol.3, ¥500, 10 left",
             "Vol.2, ¥500, 2 left, Low",
             "Vol.1, ¥500, 0 left, Sold out",
@@ -41,9 +47,9 @@ describe("tiles", () => {
     test("keep their order when one sells out", async () => {
         const { services, database, book } = await createSellingDevice();
         await fillCart(database, { product: book, quantity: 10 });
-        await renderRegister(services);
+        await renderApp(services);
 
-        await pressButtons("Complete");
+        await pressControl("Complete");
 
         expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 0 left, Sold out");
         expect(listTileNames()).toEqual(["Vol.3", "Postcard"]);
@@ -84,7 +90,7 @@ describe("search", () => {
         await launchRegister();
         await pressControl("Goods", "radio");
 
-        await pressButtons("Search");
+        await pressControl("Search");
         await fillField("Search products", "ｖｏｌ");
 
         expect(listTileNames()).toEqual(["Vol.3"]);
@@ -93,7 +99,7 @@ describe("search", () => {
     test("says when nothing matches", async () => {
         await launchRegister();
 
-        await pressButtons("Search");
+        await pressControl("Search");
         await fillField("Search products", "poster");
 
         expect(queryHeading("No matching products")).toBeOnTheScreen();
@@ -101,10 +107,10 @@ describe("search", () => {
 
     test("shows every product again when it is closed", async () => {
         await launchRegister();
-        await pressButtons("Search");
+        await pressControl("Search");
         await fillField("Search products", "vol");
 
-        await pressButtons("Close search");
+        await pressControl("Close search");
 
         expect(listTileNames()).toEqual(["Vol.3", "Postcard"]);
     });
@@ -114,7 +120,7 @@ describe("the Brought chip", () => {
     const launchWithUnstockedProduct = async () => {
         const { services, database } = await createSellingDevice();
         await createSingleProduct(database, { name: "Vol.1" });
-        await renderRegister(services);
+        await renderApp(services);
         return services;
     };
 
@@ -147,7 +153,7 @@ describe("the Brought chip", () => {
         await launchWithUnstockedProduct();
 
         await sellProducts("Vol.1");
-        await pressButtons("Complete anyway");
+        await pressControl("Complete anyway");
 
         expect(queryChip()).toBeOnTheScreen();
     });
@@ -155,7 +161,7 @@ describe("the Brought chip", () => {
     test("keeps the same tiles when an unstocked product is sold from a search", async () => {
         await launchWithUnstockedProduct();
         await pressControl("Brought", "checkbox");
-        await pressButtons("Search");
+        await pressControl("Search");
 
         await sellProducts("Vol.1");
         await pressButtons("Complete anyway", "Close search");

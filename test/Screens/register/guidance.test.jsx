@@ -1,40 +1,42 @@
 import { screen } from "@testing-library/react-native";
 import { closeEvent } from "../../../src/Api/events";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
+import {
+    fillField,
+    findHeading,
+    getButton,
+    pressControl,
+    queryButton,
+} from "../../helpers/controls";
+import { createSellingDevice, createTestDevice } from "../../helpers/devices";
 import {
     createOpenEvent,
     createPlannedEvent,
     createSingleProduct,
     fillCart,
 } from "../../helpers/factories";
-import {
-    getButton,
-    getCartSummary,
-    listTileNames,
-    pressButtons,
-    queryButton,
-    queryHeading,
-} from "./support/controls";
-import { createSellingDevice, renderRegister } from "./support/launch";
+import { chooseEvent } from "../../helpers/navigation";
+import { listTileNames } from "../../helpers/register";
+import { getCartSummary } from "./support/controls";
 
 test("without an event, the button opens the form for a new one", async () => {
     const { services } = await createTestDevice();
-    await renderRegister(services);
+    await renderApp(services);
 
-    await pressButtons("Create event");
+    await pressControl("Create event");
 
-    expect(queryHeading("New event")).toBeOnTheScreen();
+    expect(await findHeading("New event")).toBeOnTheScreen();
 });
 
 test("saving the new event returns to the guidance, which offers to open it", async () => {
     const { services } = await createTestDevice();
-    await renderRegister(services);
-    await pressButtons("Create event");
+    await renderApp(services);
+    await pressControl("Create event");
     await fillField("Name", "Summer Fair");
 
-    await pressButtons("Save");
+    await pressControl("Save");
 
-    expect(queryHeading("Open an event to start selling")).toBeOnTheScreen();
+    expect(await findHeading("Open an event to start selling")).toBeOnTheScreen();
     expect(getButton("Open event")).toBeOnTheScreen();
 });
 
@@ -43,24 +45,24 @@ describe("with a planned event", () => {
         const { services, database } = await createTestDevice();
         await createPlannedEvent(database);
         await createSingleProduct(database);
-        await renderRegister(services);
+        await renderApp(services);
     });
 
-    test("the checklist marks the finished steps", () => {
-        expect(queryHeading("Open an event to start selling")).toBeOnTheScreen();
+    test("the checklist marks the finished steps", async () => {
+        expect(await findHeading("Open an event to start selling")).toBeOnTheScreen();
         expect(getButton("Add your products, Done")).toBeOnTheScreen();
         expect(getButton("Create your first event, Done")).toBeOnTheScreen();
         expect(getButton(/^Enter how many/)).toHaveAccessibleName("Enter how many you brought");
     });
 
     test("the last step opens Stock", async () => {
-        await pressButtons("Enter how many you brought");
+        await pressControl("Enter how many you brought");
 
         expect(screen.getByRole("tab", { name: "Stock" })).toBeSelected();
     });
 
     test("the button opens it and shows the grid", async () => {
-        await pressButtons("Open event");
+        await pressControl("Open event");
         await screen.findByText("Completed sales appear here.");
 
         expect(listTileNames()).toEqual(["Vol.3"]);
@@ -71,11 +73,10 @@ test("with another event open, the button switches to it and its cart", async ()
     const { services, database, book } = await createSellingDevice();
     await createPlannedEvent(database, { name: "Winter Fair" });
     await fillCart(database, { product: book });
-    await renderRegister(services);
-    await pressButtons(/^Event: /);
-    await pressControl(/^Winter Fair/, "radio");
+    await renderApp(services);
+    await chooseEvent(/^Winter Fair/);
 
-    await pressButtons("Switch to the open event");
+    await pressControl("Switch to the open event");
 
     expect(getButton("Event: Summer Fair, Open")).toBeOnTheScreen();
     expect(getCartSummary()).toHaveAccessibleName("Cart, 1 item, Vol.3 × 1");
@@ -85,7 +86,7 @@ describe("with a closed event", () => {
     beforeEach(async () => {
         const { services, database, event } = await createSellingDevice();
         await closeEvent(database, event.id);
-        await renderRegister(services);
+        await renderApp(services);
     });
 
     test("nothing can be sold", () => {
@@ -95,7 +96,7 @@ describe("with a closed event", () => {
     });
 
     test("Reopen shows the grid", async () => {
-        await pressButtons("Reopen");
+        await pressControl("Reopen");
         await screen.findByText("Completed sales appear here.");
 
         expect(listTileNames()).toEqual(["Vol.3", "Postcard"]);
@@ -105,9 +106,9 @@ describe("with a closed event", () => {
 test("with an open event and no product, the button opens the product form", async () => {
     const { services, database } = await createTestDevice();
     await createOpenEvent(database);
-    await renderRegister(services);
+    await renderApp(services);
 
-    await pressButtons("Add product");
+    await pressControl("Add product");
 
-    expect(screen.getByLabelText("Price")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Price")).toBeOnTheScreen();
 });

@@ -1,14 +1,8 @@
 import { screen, within } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
-import {
-    getButton,
-    getCartSummary,
-    listTileNames,
-    pressButtons,
-    queryButton,
-    tapTiles,
-} from "./support/controls";
-import { launchRegister } from "./support/launch";
+import { getButton, pressButtons, pressControl, queryButton } from "../../helpers/controls";
+import { launchRegister, listTileNames, tapTiles } from "../../helpers/register";
+import { getCartSummary } from "./support/controls";
 
 describe("the cart", () => {
     test("is a bottom panel at 719 pt", async () => {
@@ -47,7 +41,7 @@ describe("the customer display", () => {
     beforeEach(async () => {
         await launchRegister();
         await tapTiles("Vol.3", "Vol.3", "Postcard");
-        await pressButtons("Total ¥1,300");
+        await pressControl("Total ¥1,300");
     });
 
     test("shows the lines and the total, rotated toward the buyer", () => {
@@ -66,7 +60,7 @@ describe("the customer display", () => {
     });
 
     test("returns to the same cart on one tap", async () => {
-        await pressButtons(/Tap anywhere to return/);
+        await pressControl(/Tap anywhere to return/);
 
         expect(getCartSummary()).toHaveAccessibleName("Cart, 3 items, Vol.3 × 2, Postcard × 1");
     });

@@ -1,9 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { renderApp } from "../../helpers/app";
 import { setCurrentTime } from "../../helpers/clock";
+import { pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createSetProduct, createStockedProduct } from "../../helpers/factories";
-import { getCartSummary, getTile, pressButtons, sellProducts, tapTiles } from "./support/controls";
-import { createSellingDevice, renderRegister } from "./support/launch";
-import { listStoredSales } from "./support/sales";
+import { listStoredSales } from "../../helpers/queries";
+import { getTile, sellProducts, tapTiles } from "../../helpers/register";
+import { getCartSummary } from "./support/controls";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,7 +20,7 @@ describe("negative stock", () => {
             broughtCount: 1,
         });
         await createSetProduct(database, { components: [{ product }, { product: book }] });
-        await renderRegister(services);
+        await renderApp(services);
         return database;
     };
 
@@ -47,7 +50,7 @@ describe("negative stock", () => {
         const database = await launchWithLastCopy();
         await sellProducts("Vol.1", "Vol.1");
 
-        await pressButtons("Cancel");
+        await pressControl("Cancel");
 
         expect(await listStoredSales(database)).toEqual([]);
         expect(getCartSummary()).toHaveAccessibleName("Cart, 2 items, Vol.1 × 2");
@@ -57,7 +60,7 @@ describe("negative stock", () => {
         await launchWithLastCopy();
         await sellProducts("Vol.1", "Starter set");
 
-        await pressButtons("Complete anyway");
+        await pressControl("Complete anyway");
 
         expect(getTile("Vol.1")).toHaveAccessibleName("Vol.1, ¥500, −1 left, Check count");
         expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 9 left");
@@ -66,7 +69,7 @@ describe("negative stock", () => {
     test("asks once per product", async () => {
         const database = await launchWithLastCopy();
         await sellProducts("Vol.1", "Vol.1");
-        await pressButtons("Complete anyway");
+        await pressControl("Complete anyway");
 
         await sellProducts("Vol.1");
 
@@ -78,7 +81,7 @@ describe("the 18+ reminder", () => {
     const launchWithRestrictedProduct = async settings => {
         const { services, database, event } = await createSellingDevice({ settings });
         await createStockedProduct(database, { event, name: "Novel", ageRestricted: true });
-        await renderRegister(services);
+        await renderApp(services);
         return database;
     };
 
@@ -99,7 +102,7 @@ describe("the 18+ reminder", () => {
         await launchWithRestrictedProduct();
         await tapTiles("Vol.3", "Novel");
 
-        await pressButtons("Undo last tap");
+        await pressControl("Undo last tap");
 
         expect(screen.queryByText(/^Age check/)).toBeNull();
     });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { getButton, getChangeField, pressButtons, queryButton, tapTiles } from "./support/controls";
-import { launchRegister } from "./support/launch";
-import { listStoredSales } from "./support/sales";
+import { getButton, pressButtons, pressControl, queryButton } from "../../helpers/controls";
+import { listStoredSales } from "../../helpers/queries";
+import { getChangeField, launchRegister, tapTiles } from "../../helpers/register";
 
 /** Launches with an unpaid cart of ¥800. */
 const launchWithCart = async settings => {
@@ -39,7 +39,7 @@ describe("the received amount", () => {
 
     test("follows the total after Exact", async () => {
         await launchWithCart();
-        await pressButtons("Exact");
+        await pressControl("Exact");
 
         await tapTiles("Vol.3");
 
@@ -50,7 +50,7 @@ describe("the received amount", () => {
     test("is cleared by a tap on it, also with “Start each sale at Exact”", async () => {
         await launchWithCart({ startAtExact: true });
 
-        await pressButtons("Received ¥800");
+        await pressControl("Received ¥800");
 
         expect(getReceivedField()).toHaveAccessibleName("Received ¥0");
     });
@@ -75,9 +75,9 @@ describe("the Cashless key", () => {
     test("follows the total and records the method", async () => {
         const { database } = await launchWithCart({ cashlessOn: true });
 
-        await pressButtons("Cashless");
+        await pressControl("Cashless");
         await tapTiles("Vol.3");
-        await pressButtons("Complete");
+        await pressControl("Complete");
 
         expect(await listStoredSales(database)).toMatchObject([
             { total: 1300, received: 1300, change: 0, paymentMethod: "cashless" },

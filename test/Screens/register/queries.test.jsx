@@ -1,18 +1,24 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { COVER_DATA_URI, createStockedProduct } from "../../helpers/factories";
+import { renderApp } from "../../helpers/app";
 import {
+    findButton,
+    findHeading,
     getButton,
-    getTile,
-    listTileNames,
     pressButtons,
-    queryHeading,
+    pressControl,
+} from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
+import { COVER_DATA_URI, createStockedProduct } from "../../helpers/factories";
+import { openTab } from "../../helpers/navigation";
+import {
+    getTile,
+    launchRegister,
+    listTileNames,
     sellProducts,
-    switchTab,
     tapTiles,
-} from "./support/controls";
-import { createSellingDevice, launchRegister, renderRegister } from "./support/launch";
+} from "../../helpers/register";
+import { listSaleRowLabels } from "../../helpers/saleRows";
 import { createPausableSqlite } from "./support/pausableSqlite";
-import { listSaleRowLabels } from "./support/sales";
 
 const listSaleStatements = async ({ sqlite }, productName) => {
     sqlite.clearStatements();
@@ -24,7 +30,7 @@ test("a sale sends no statement for the screens out of focus", async () => {
     const { services } = await launchRegister();
     const baselineStatements = await listSaleStatements(services, "Vol.3");
     for (const tabName of ["Stock", "Stats", "Settings", "Register"]) {
-        await switchTab(tabName);
+        await openTab(tabName);
     }
 
     const statements = await listSaleStatements(services, "Vol.3");
@@ -44,13 +50,13 @@ test.each([
     async ({ tabName, outdatedLabel, currentLabel }) => {
         const { services } = await launchRegister({ sqlite: createPausableSqlite() });
         await sellProducts("Vol.3");
-        await switchTab(tabName);
+        await openTab(tabName);
         await screen.findByLabelText(outdatedLabel);
-        await switchTab("Register");
+        await openTab("Register");
         await sellProducts("Vol.3");
         services.sqlite.pauseStatements();
 
-        await switchTab(tabName);
+        await openTab(tabName);
 
         expect(screen.queryByLabelText(outdatedLabel)).toBeNull();
         services.sqlite.resumeStatements();
@@ -61,7 +67,7 @@ test.each([
 test("a sale reads no cover data", async () => {
     const { services, database, event } = await createSellingDevice();
     await createStockedProduct(database, { event, name: "Art book", coverDataUri: COVER_DATA_URI });
-    await renderRegister(services);
+    await renderApp(services);
     await waitFor(() => getTile("Art book").findByType("Image"));
 
     const statements = await listSaleStatements(services, "Art book");
@@ -73,10 +79,10 @@ test("a sale reads no cover data", async () => {
 test("a failed read of the grid shows Retry, which loads it", async () => {
     const { services } = await createSellingDevice();
     services.sqlite.failOnce(sql => sql.includes("stock_movements"));
-    await renderRegister(services);
-    expect(queryHeading("Could not load")).toBeOnTheScreen();
+    await renderApp(services);
+    expect(await findHeading("Could not load")).toBeOnTheScreen();
 
-    await pressButtons("Retry");
+    await pressControl("Retry");
 
     expect(listTileNames()).toEqual(["Vol.3", "Postcard"]);
 });
@@ -84,12 +90,12 @@ test("a failed read of the grid shows Retry, which loads it", async () => {
 test("a failed read of the recent sales leaves the register able to sell", async () => {
     const { services } = await createSellingDevice();
     services.sqlite.failOnce(sql => sql.includes("name_snapshot AS name"));
-    await renderRegister(services);
-    await screen.findByRole("button", { name: "Retry" });
+    await renderApp(services);
+    await findButton("Retry");
 
     await sellProducts("Vol.3");
 
-    expect(listSaleRowLabels()).toEqual(["Vol.3 × 1, ¥500"]);
+    expect(await listSaleRowLabels()).toEqual(["Vol.3 × 1, ¥500"]);
 });
 
 test("a failed read after Complete leaves the saved sale and its change on screen", async () => {

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { flushUpdates } from "../../helpers/app";
-import { getStoredCart } from "../../helpers/queries";
-import { getButton, getCartSummary, getTile, pressButtons, tapTiles } from "./support/controls";
-import { launchRegister } from "./support/launch";
+import { getButton, pressControl } from "../../helpers/controls";
+import { getStoredCart, listStoredSales } from "../../helpers/queries";
+import { getTile, launchRegister, tapTiles } from "../../helpers/register";
+import { getCartSummary } from "./support/controls";
 import { createPausableSqlite } from "./support/pausableSqlite";
-import { listStoredSales } from "./support/sales";
 
 const launchSlowRegister = () => launchRegister({ sqlite: createPausableSqlite() });
 
@@ -53,7 +53,7 @@ test("tile taps and undo apply in the order of the presses", async () => {
 test("Complete pressed twice saves one sale and keeps its change on screen", async () => {
     const { services, database } = await launchSlowRegister();
     await tapTiles("Postcard");
-    await pressButtons("¥1,000");
+    await pressControl("¥1,000");
 
     await pressBeforeCommit(services, Array(2).fill(getButton("Complete")));
 
@@ -65,7 +65,7 @@ test("Complete pressed twice saves one sale and keeps its change on screen", asy
 test("a tile tap queued after Complete starts the next cart", async () => {
     const { services, database } = await launchSlowRegister();
     await tapTiles("Vol.3");
-    await pressButtons("Exact");
+    await pressControl("Exact");
 
     await pressBeforeCommit(services, [getButton("Complete"), getTile("Postcard")]);
 
@@ -76,7 +76,7 @@ test("a tile tap queued after Complete starts the next cart", async () => {
 test("Complete queued after a tile tap refuses the total that was never displayed", async () => {
     const { services, database } = await launchSlowRegister();
     await tapTiles("Vol.3");
-    await pressButtons("Exact");
+    await pressControl("Exact");
 
     await pressBeforeCommit(services, [getTile("Postcard"), getButton("Complete")]);
 

@@ -1,16 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { pressControl } from "../../helpers/app";
+import { relaunchApp, renderApp } from "../../helpers/app";
+import { getButton, pressButtons, pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createCompletedSale } from "../../helpers/factories";
-import {
-    expandCart,
-    getButton,
-    getCartSummary,
-    getChangeField,
-    pressButtons,
-    tapTiles,
-} from "./support/controls";
-import { createSellingDevice, launchRegister, relaunchApp, renderRegister } from "./support/launch";
-import { listSaleRowLabels } from "./support/sales";
+import { getChangeField, launchRegister, tapTiles } from "../../helpers/register";
+import { listSaleRowLabels } from "../../helpers/saleRows";
+import { expandCart, getCartSummary } from "./support/controls";
 
 test("a relaunch restores the cart's lines, prices and received amount", async () => {
     const { services } = await launchRegister();
@@ -31,7 +26,7 @@ test("undo takes back a tap from before a relaunch", async () => {
     await tapTiles("Vol.3", "Postcard");
     await relaunchApp(services);
 
-    await pressButtons("Undo last tap");
+    await pressControl("Undo last tap");
 
     expect(getCartSummary()).toHaveAccessibleName("Cart, 1 item, Vol.3 × 1");
 });
@@ -41,7 +36,7 @@ describe("a corrupt stored cart", () => {
         const { services, database, event, book } = await createSellingDevice();
         await createCompletedSale(database, { event, product: book });
         await database.executeSql("UPDATE app_state SET cart = ?", ['{"lines":[{"prod']);
-        await renderRegister(services);
+        await renderApp(services);
         return services;
     };
 
@@ -52,7 +47,7 @@ describe("a corrupt stored cart", () => {
             "The unfinished cart could not be read and was cleared. Saved sales are not affected.",
         );
         expect(getButton("Total ¥0")).toBeOnTheScreen();
-        expect(listSaleRowLabels()).toEqual(["Vol.3 × 1, ¥500"]);
+        expect(await listSaleRowLabels()).toEqual(["Vol.3 × 1, ¥500"]);
     });
 
     test("is reported at one launch only", async () => {

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { fillField } from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
+import { fillField, getLabel, pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createCompletedSale, createSingleProduct } from "../../helpers/factories";
-import { listTileNames, pressButtons, sellProducts, tapTiles } from "./support/controls";
-import { createSellingDevice, launchRegister, renderRegister } from "./support/launch";
+import { launchRegister, listTileNames, sellProducts, tapTiles } from "../../helpers/register";
 
 const listHostElements = root => root.findAll(element => typeof element.type === "string");
 
@@ -15,14 +16,14 @@ const listRenderedLabels = async action => {
     await action();
     return listHostElements(screen.root)
         .filter(element => !previousProps.has(element.props))
-        .map(({ props }) => props.accessibilityLabel ?? props["aria-label"])
+        .map(getLabel)
         .filter(Boolean);
 };
 
 test("a tile tap renders only that tile and the cart panel", async () => {
     const { services, database, event, postcard } = await createSellingDevice();
     await createCompletedSale(database, { event, product: postcard });
-    await renderRegister(services);
+    await renderApp(services);
 
     const renderedLabels = await listRenderedLabels(() => tapTiles("Vol.3"));
 
@@ -58,7 +59,7 @@ describe("with 300 products", () => {
         for (let number = 3; number <= 300; number += 1) {
             await createSingleProduct(database, { name: `Sticker ${number}` });
         }
-        await renderRegister(services);
+        await renderApp(services);
     });
 
     test("the grid mounts only the tiles near the viewport", () => {
@@ -69,7 +70,7 @@ describe("with 300 products", () => {
     });
 
     test("a search reaches the last product", async () => {
-        await pressButtons("Search");
+        await pressControl("Search");
         await fillField("Search products", "300");
 
         expect(listTileNames()).toEqual(["Sticker 300"]);

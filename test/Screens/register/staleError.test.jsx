@@ -1,13 +1,14 @@
 import { screen } from "@testing-library/react-native";
-import { pressButtons, sellProducts } from "./support/controls";
-import { launchRegister } from "./support/launch";
+import { pressControl } from "../../helpers/controls";
+import { launchRegister, sellProducts } from "../../helpers/register";
+import { failNextStatement } from "../../helpers/writeFailures";
 
 test("a saved sale removes the message that nothing was saved", async () => {
     const { services } = await launchRegister();
-    services.sqlite.failOnce(sql => sql === "COMMIT");
+    failNextStatement(services, "COMMIT");
     await sellProducts("Vol.3");
 
-    await pressButtons("Complete");
+    await pressControl("Complete");
 
     expect(screen.queryByText(/Nothing was saved/)).toBeNull();
 });

@@ -1,7 +1,9 @@
 import { closeEvent } from "../../../src/Api/events";
-import { pressControl } from "../../helpers/app";
-import { switchTab } from "./support/controls";
-import { createSellingDevice, launchRegister, renderRegister } from "./support/launch";
+import { renderApp } from "../../helpers/app";
+import { pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
+import { openTab } from "../../helpers/navigation";
+import { launchRegister } from "../../helpers/register";
 
 const countHeldLocks = ({ wakeLock }) =>
     wakeLock.acquireLock.mock.calls.length - wakeLock.releaseLock.mock.calls.length;
@@ -25,19 +27,19 @@ test.each([
 
 test("returning to Register acquires the wake lock again", async () => {
     const { services } = await launchRegister();
-    await switchTab("Settings");
+    await openTab("Settings");
 
-    await switchTab("Register");
+    await openTab("Register");
 
     expect(countHeldLocks(services)).toBe(1);
 });
 
 test("Register holds no wake lock after “Keep screen on” is turned off", async () => {
     const { services } = await launchRegister();
-    await switchTab("Settings");
+    await openTab("Settings");
 
     await pressControl("Keep screen on", "switch");
-    await switchTab("Register");
+    await openTab("Register");
 
     expect(countHeldLocks(services)).toBe(0);
 });
@@ -46,7 +48,7 @@ test("Register holds no wake lock with a closed event", async () => {
     const { services, database, event } = await createSellingDevice();
     await closeEvent(database, event.id);
 
-    await renderRegister(services);
+    await renderApp(services);
 
     expect(countHeldLocks(services)).toBe(0);
 });

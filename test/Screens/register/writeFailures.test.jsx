@@ -1,16 +1,18 @@
 import { screen } from "@testing-library/react-native";
+import { renderApp } from "../../helpers/app";
+import { pressButtons, pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createCashPayment, fillCart } from "../../helpers/factories";
-import { dumpTables } from "../../helpers/queries";
-import { getCartSummary, getChangeField, pressButtons, tapTiles } from "./support/controls";
-import { createSellingDevice, renderRegister } from "./support/launch";
-import { listStoredSales } from "./support/sales";
-import { WRITE_FAILURES } from "./support/writeFailures";
+import { dumpTables, listStoredSales } from "../../helpers/queries";
+import { getChangeField, tapTiles } from "../../helpers/register";
+import { WRITE_FAILURES } from "../../helpers/writeFailures";
+import { getCartSummary } from "./support/controls";
 
 describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expectedMessage }) => {
     const launchWithFault = async isTarget => {
         const { services, database, book } = await createSellingDevice();
         await fillCart(database, { product: book, payment: createCashPayment(2000) });
-        await renderRegister(services);
+        await renderApp(services);
         services.sqlite.failOnce(isTarget, sqliteMessage);
         return { services, database, initialTables: await dumpTables(database) };
     };
@@ -20,7 +22,7 @@ describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expec
 
     test.each([
         { actionName: "tile tap", isTarget: isCartUpdate, action: () => tapTiles("Postcard") },
-        { actionName: "Complete", isTarget: isCommit, action: () => pressButtons("Complete") },
+        { actionName: "Complete", isTarget: isCommit, action: () => pressControl("Complete") },
     ])("a failed $actionName is reported and changes nothing", async ({ isTarget, action }) => {
         const { services, database, initialTables } = await launchWithFault(isTarget);
 

@@ -2,17 +2,13 @@ import { screen } from "@testing-library/react-native";
 import { closeEvent } from "../../../src/Api/events";
 import { archiveProduct } from "../../../src/Api/products";
 import { CASHLESS_PAYMENT } from "../../../src/Domain/payment";
+import { renderApp } from "../../helpers/app";
+import { getButton, pressButtons, pressControl, queryButton } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createCompletedSale, fillCart } from "../../helpers/factories";
-import {
-    getButton,
-    getChangeField,
-    getTile,
-    pressButtons,
-    queryButton,
-    tapTiles,
-} from "../register/support/controls";
-import { createSellingDevice, launchRegister, renderRegister } from "../register/support/launch";
-import { listSaleRowLabels, listStoredSales, openSaleDetail } from "../register/support/sales";
+import { listStoredSales } from "../../helpers/queries";
+import { getChangeField, getTile, launchRegister, tapTiles } from "../../helpers/register";
+import { listSaleRowLabels, openSaleDetail } from "../../helpers/saleRows";
 
 test("Fix sale on the sale just saved voids it and refills the cart", async () => {
     await launchRegister();
@@ -21,7 +17,7 @@ test("Fix sale on the sale just saved voids it and refills the cart", async () =
 
     await pressButtons("Fix sale", "Return to cart");
 
-    expect(listSaleRowLabels()).toEqual(["Vol.3 × 1, Postcard × 1, ¥800, Voided"]);
+    expect(await listSaleRowLabels()).toEqual(["Vol.3 × 1, Postcard × 1, ¥800, Voided"]);
     expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 10 left, 1 in cart");
     expect(getChangeField()).toHaveAccessibleName("Change ¥200");
 });
@@ -36,15 +32,15 @@ test("Fix sale in Sale detail returns to Register with the sale's prices and met
         ],
         payment: CASHLESS_PAYMENT,
     });
-    await renderRegister(services);
-    await pressButtons("Sales");
+    await renderApp(services);
+    await pressControl("Sales");
     await openSaleDetail();
 
     await pressButtons("Fix sale", "Return to cart");
     await tapTiles("Vol.3");
-    await pressButtons("Complete");
+    await pressControl("Complete");
 
-    expect(listSaleRowLabels()).toEqual([
+    expect(await listSaleRowLabels()).toEqual([
         "Vol.3 × 2, Postcard × 1, ¥800, Cashless",
         "Vol.3 × 1, Postcard × 1, ¥400, Cashless, Voided",
     ]);
@@ -63,9 +59,9 @@ test.each([
     const device = await createSellingDevice();
     await createCompletedSale(device.database, { event: device.event, product: device.book });
     await arrange(device);
-    await renderRegister(device.services);
+    await renderApp(device.services);
 
-    await pressButtons("Sales");
+    await pressControl("Sales");
     await openSaleDetail();
 
     expect(getButton("Void")).toBeEnabled();
@@ -76,7 +72,7 @@ test("Fix sale names an archived product and leaves the sale completed", async (
     const { services, database, event, book } = await createSellingDevice();
     await createCompletedSale(database, { event, product: book });
     await archiveProduct(database, book.id);
-    await renderRegister(services);
+    await renderApp(services);
     await openSaleDetail();
 
     await pressButtons("Fix sale", "Return to cart");

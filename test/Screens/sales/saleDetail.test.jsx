@@ -1,11 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { CASHLESS_PAYMENT } from "../../../src/Domain/payment";
-import { pressControl } from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
 import { setCurrentTime } from "../../helpers/clock";
+import { pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createCashPayment, createCompletedSale } from "../../helpers/factories";
-import { pressButtons, sellProducts } from "../register/support/controls";
-import { createSellingDevice, launchRegister, renderRegister } from "../register/support/launch";
-import { listSaleRowLabels, listStoredSales, openSaleDetail } from "../register/support/sales";
+import { listStoredSales } from "../../helpers/queries";
+import { launchRegister, sellProducts } from "../../helpers/register";
+import { listSaleRowLabels, openSaleDetail } from "../../helpers/saleRows";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -21,10 +23,11 @@ test("Sale detail shows the time, lines, total, received amount and change", asy
         payment: createCashPayment(5000),
     });
     clock.mockRestore();
-    await renderRegister(services);
+    await renderApp(services);
 
     await openSaleDetail();
 
+    await screen.findByText("Completed");
     expect(screen.getAllByRole("text").map(text => text.props.children)).toEqual([
         "Completed",
         "¥1,500",
@@ -52,9 +55,9 @@ test("a failed read shows Retry, which loads the sale", async () => {
     services.sqlite.failOnce(sql => sql.includes("FROM sales"));
     await openSaleDetail();
 
-    await pressButtons("Retry");
+    await pressControl("Retry");
 
-    expect(screen.getByText("¥500 × 1")).toBeOnTheScreen();
+    expect(await screen.findByText("¥500 × 1")).toBeOnTheScreen();
 });
 
 describe("the payment method", () => {
@@ -73,15 +76,15 @@ describe("the payment method", () => {
         await openSaleDetail();
 
         await pressControl("Cashless", "radio");
-        await pressButtons("Back");
+        await pressControl("Back");
 
-        expect(listSaleRowLabels()).toEqual(["Vol.3 × 1, ¥500, Cashless"]);
+        expect(await listSaleRowLabels()).toEqual(["Vol.3 × 1, ¥500, Cashless"]);
     });
 
     test("can be corrected to cash after the setting is turned off", async () => {
         const { services, database, event, book } = await createSellingDevice();
         await createCompletedSale(database, { event, product: book, payment: CASHLESS_PAYMENT });
-        await renderRegister(services);
+        await renderApp(services);
         await openSaleDetail();
 
         await pressControl("Cash", "radio");

@@ -1,7 +1,9 @@
+import { renderApp } from "../../helpers/app";
+import { pressButtons, pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createCompletedSale, createOpenEvent } from "../../helpers/factories";
-import { listTileNames, pressButtons } from "../register/support/controls";
-import { createSellingDevice, renderRegister } from "../register/support/launch";
-import { listSaleRowLabels, listSaleRows } from "../register/support/sales";
+import { listTileNames } from "../../helpers/register";
+import { listSaleRowLabels } from "../../helpers/saleRows";
 
 describe("with six sales", () => {
     beforeEach(async () => {
@@ -9,11 +11,11 @@ describe("with six sales", () => {
         for (let quantity = 1; quantity <= 6; quantity += 1) {
             await createCompletedSale(database, { event, product: book, quantity });
         }
-        await renderRegister(services);
+        await renderApp(services);
     });
 
-    test("Register lists the last five, the latest first", () => {
-        expect(listSaleRowLabels()).toEqual([
+    test("Register lists the last five, the latest first", async () => {
+        expect(await listSaleRowLabels()).toEqual([
             "Vol.3 × 6, ¥3,000",
             "Vol.3 × 5, ¥2,500",
             "Vol.3 × 4, ¥2,000",
@@ -23,9 +25,9 @@ describe("with six sales", () => {
     });
 
     test.each(["Sales", "See all"])("%s lists all six", async buttonName => {
-        await pressButtons(buttonName);
+        await pressControl(buttonName);
 
-        expect(listSaleRows()).toHaveLength(6);
+        expect(await listSaleRowLabels()).toHaveLength(6);
     });
 });
 
@@ -33,7 +35,7 @@ test("the list leaves out other events' sales, and leads back to Register when e
     const { services, database, event, book } = await createSellingDevice();
     await createCompletedSale(database, { event, product: book });
     await createOpenEvent(database, { name: "Winter Fair" });
-    await renderRegister(services);
+    await renderApp(services);
 
     await pressButtons("Sales", "Go to Register");
 

@@ -1,11 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { closeEvent } from "../../../src/Api/events";
-import { fillField } from "../../helpers/app";
+import { renderApp } from "../../helpers/app";
+import { fillField, pressButtons, pressControl } from "../../helpers/controls";
+import { createSellingDevice } from "../../helpers/devices";
 import { createCompletedSale } from "../../helpers/factories";
-import { getTile, pressButtons } from "../register/support/controls";
-import { createSellingDevice, renderRegister } from "../register/support/launch";
-import { listSaleRowLabels, listStoredSales, openSaleDetail } from "../register/support/sales";
-import { WRITE_FAILURES } from "../register/support/writeFailures";
+import { listStoredSales } from "../../helpers/queries";
+import { getTile } from "../../helpers/register";
+import { listSaleRowLabels, openSaleDetail } from "../../helpers/saleRows";
+import { failNextStatement, WRITE_FAILURES } from "../../helpers/writeFailures";
 
 const createDeviceWithSale = async () => {
     const device = await createSellingDevice();
@@ -16,9 +18,9 @@ const createDeviceWithSale = async () => {
 
 const openVoidDialog = async () => {
     const device = await createDeviceWithSale();
-    await renderRegister(device.services);
+    await renderApp(device.services);
     await openSaleDetail();
-    await pressButtons("Void");
+    await pressControl("Void");
     return device;
 };
 
@@ -28,7 +30,7 @@ test("a voided sale returns its stock and stays listed, struck through", async (
     await pressButtons("Void sale", "Back");
 
     expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 10 left");
-    expect(listSaleRowLabels()).toEqual(["Vol.3 × 3, ¥1,500, Voided"]);
+    expect(await listSaleRowLabels()).toEqual(["Vol.3 × 3, ¥1,500, Voided"]);
     expect(screen.getByText("Vol.3 × 3")).toHaveStyle({ textDecorationLine: "line-through" });
 });
 
@@ -36,7 +38,7 @@ test("a voided sale shows its reason and offers no further action", async () => 
     await openVoidDialog();
 
     await fillField("Reason", " Wrong item ");
-    await pressButtons("Void sale");
+    await pressControl("Void sale");
 
     expect(screen.getByText("Wrong item")).toBeOnTheScreen();
     expect(screen.getByRole("button")).toHaveAccessibleName("Back");
@@ -45,7 +47,7 @@ test("a voided sale shows its reason and offers no further action", async () => 
 test("Cancel leaves the sale completed", async () => {
     const { database } = await openVoidDialog();
 
-    await pressButtons("Cancel");
+    await pressControl("Cancel");
 
     expect(screen.getByText("Completed")).toBeOnTheScreen();
     expect(await listStoredSales(database)).toMatchObject([{ status: "completed" }]);
@@ -75,7 +77,7 @@ test("a reason of 201 characters gets a message and voids nothing", async () => 
     const { database } = await openVoidDialog();
 
     await fillField("Reason", "あ".repeat(201));
-    await pressButtons("Void sale");
+    await pressControl("Void sale");
 
     expect(screen.getByRole("alert")).toHaveTextContent("Use 200 characters or fewer.");
     expect(await listStoredSales(database)).toMatchObject([{ status: "completed" }]);
@@ -84,23 +86,23 @@ test("a reason of 201 characters gets a message and voids nothing", async () => 
 test("a closed event allows a void after a warning", async () => {
     const { services, database, event } = await createDeviceWithSale();
     await closeEvent(database, event.id);
-    await renderRegister(services);
-    await pressButtons("Sales");
+    await renderApp(services);
+    await pressControl("Sales");
     await openSaleDetail();
-    await pressButtons("Void");
+    await pressControl("Void");
     expect(screen.getByText(/^This event is closed/)).toBeOnTheScreen();
 
     await pressButtons("Void sale", "Back");
 
-    expect(listSaleRowLabels()).toEqual(["Vol.3 × 3, ¥1,500, Voided"]);
+    expect(await listSaleRowLabels()).toEqual(["Vol.3 × 3, ¥1,500, Voided"]);
 });
 
 describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expectedMessage }) => {
     const failVoid = async () => {
         const device = await openVoidDialog();
         await fillField("Reason", "Wrong item");
-        device.services.sqlite.failOnce(sql => sql.startsWith("UPDATE sales"), sqliteMessage);
-        await pressButtons("Void sale");
+        failNextStatement(device.services, "UPDATE sales", sqliteMessage);
+        await pressControl("Void sale");
         return device;
     };
 
@@ -115,7 +117,7 @@ describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expec
     test("the next void saves the reason typed before the failure", async () => {
         const { database } = await failVoid();
 
-        await pressButtons("Void sale");
+        await pressControl("Void sale");
 
         expect(await listStoredSales(database)).toMatchObject([
             { status: "voided", voidReason: "Wrong item" },

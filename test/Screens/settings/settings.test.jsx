@@ -1,22 +1,23 @@
 import { screen } from "@testing-library/react-native";
 import { getSettings } from "../../../src/Api/settings";
 import { DEFAULT_SETTINGS } from "../../../src/Config/defaults";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import { relaunchApp, renderApp } from "../../helpers/app";
+import { fillField, listLabels, pressButtons, pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import { createOpenEvent } from "../../helpers/factories";
+import { openTab } from "../../helpers/navigation";
 import {
     getChangeField,
     getTile,
-    pressButtons,
+    launchRegister,
     pressQuickAmounts,
-    switchTab,
     tapTiles,
-} from "../register/support/controls";
-import { launchRegister, relaunchApp, renderRegister } from "../register/support/launch";
-import { WRITE_FAILURES } from "../register/support/writeFailures";
+} from "../../helpers/register";
+import { failNextStatement, WRITE_FAILURES } from "../../helpers/writeFailures";
 
 const launchSettings = async () => {
     const device = await launchRegister();
-    await switchTab("Settings");
+    await openTab("Settings");
     return device;
 };
 
@@ -46,28 +47,28 @@ test.each([
 describe("the currency symbol", () => {
     test("changes the symbol on Register and no amount", async () => {
         await launchSettings();
-        await pressButtons("Currency symbol");
+        await pressControl("Currency symbol");
 
         await fillField("Symbol", " $ ");
-        await pressButtons("Save");
-        await switchTab("Register");
+        await pressControl("Save");
+        await openTab("Register");
 
         expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, $500, 10 left");
     });
 
     test("can be chosen from the suggestions", async () => {
         const { database } = await launchSettings();
-        await pressButtons("Currency symbol");
+        await pressControl("Currency symbol");
 
         await pressControl("NT$", "radio");
-        await pressButtons("Save");
+        await pressControl("Save");
 
         expect((await getSettings(database)).currency).toBe("NT$");
     });
 
     test("stays when an edit is discarded", async () => {
         const { database } = await launchSettings();
-        await pressButtons("Currency symbol");
+        await pressControl("Currency symbol");
         await fillField("Symbol", "$");
 
         await pressButtons("Close", "Discard");
@@ -78,11 +79,11 @@ describe("the currency symbol", () => {
 
 test("an edited quick amount is a key on Register", async () => {
     await launchSettings();
-    await pressButtons("Quick amounts");
+    await pressControl("Quick amounts");
 
     await fillField("Key 1", "５００円");
-    await pressButtons("Save");
-    await switchTab("Register");
+    await pressControl("Save");
+    await openTab("Register");
     await tapTiles("Postcard");
     await pressQuickAmounts("¥500");
 
@@ -91,22 +92,22 @@ test("an edited quick amount is a key on Register", async () => {
 
 describe("the low-stock threshold", () => {
     const saveThreshold = async text => {
-        await switchTab("Settings");
-        await pressButtons("Low-stock threshold");
+        await openTab("Settings");
+        await pressControl("Low-stock threshold");
         await fillField("Default for new products", text);
-        await pressButtons("Save");
-        await switchTab("Register");
+        await pressControl("Save");
+        await openTab("Register");
     };
 
     test("is the default in the form for a new product", async () => {
         const { services, database } = await createTestDevice();
         await createOpenEvent(database);
-        await renderRegister(services);
+        await renderApp(services);
 
         await saveThreshold("20");
         await pressButtons("Add product", "More options");
 
-        expect(screen.getByLabelText("Low-stock threshold")).toHaveDisplayValue("20");
+        expect(await screen.findByLabelText("Low-stock threshold")).toHaveDisplayValue("20");
     });
 
     test("does not apply to existing products", async () => {
@@ -137,36 +138,34 @@ test.each([
     ["Quick amounts", "Key 3", "1,000,000", "Enter a whole number from 1 to 999,999."],
 ])("%s: the field %s refuses “%s”", async (rowTitle, fieldLabel, text, expectedMessage) => {
     const { database } = await launchSettings();
-    await pressButtons(rowTitle);
+    await pressControl(rowTitle);
 
     await fillField(fieldLabel, text);
-    await pressButtons("Save");
+    await pressControl("Save");
 
     expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
     expect(await getSettings(database)).toEqual(DEFAULT_SETTINGS);
 });
 
 describe("the language", () => {
-    const listTabLabels = () => screen.getAllByRole("tab").map(tab => tab.props.accessibilityLabel);
-
     const selectJapanese = async () => {
-        await pressButtons("Language");
+        await pressControl("Language");
         await pressControl("日本語", "radio");
     };
 
     test("follows the device at the first launch", async () => {
         const { services } = await createTestDevice({ locale: { getLanguage: () => "ja" } });
 
-        await renderRegister(services);
+        await renderApp(services);
 
-        expect(listTabLabels()).toEqual(["レジ", "在庫", "集計", "設定"]);
+        expect(await listLabels("tab")).toEqual(["レジ", "在庫", "集計", "設定"]);
     });
 
     test("changes the screens that are already mounted", async () => {
         await launchSettings();
 
         await selectJapanese();
-        await switchTab("レジ");
+        await openTab("レジ");
 
         expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 残10");
     });
@@ -177,14 +176,14 @@ describe("the language", () => {
 
         await relaunchApp(services);
 
-        expect(listTabLabels()).toEqual(["レジ", "在庫", "集計", "設定"]);
+        expect(await listLabels("tab")).toEqual(["レジ", "在庫", "集計", "設定"]);
     });
 });
 
 test("About credits the sounds", async () => {
     await launchSettings();
 
-    await pressButtons(/^Hanpucho /);
+    await pressControl(/^Hanpucho /);
 
     expect(
         screen.getByText(
@@ -196,7 +195,7 @@ test("About credits the sounds", async () => {
 describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expectedMessage }) => {
     const launchWithFault = async () => {
         const device = await launchSettings();
-        device.services.sqlite.failOnce(sql => sql.startsWith("UPDATE app_state"), sqliteMessage);
+        failNextStatement(device.services, "UPDATE app_state", sqliteMessage);
         return device;
     };
 
@@ -213,7 +212,7 @@ describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expec
 
     test("the Save after a failed one stores the same input", async () => {
         const { database } = await launchWithFault();
-        await pressButtons("Currency symbol");
+        await pressControl("Currency symbol");
         await fillField("Symbol", "$");
 
         await pressButtons("Save", "Save");

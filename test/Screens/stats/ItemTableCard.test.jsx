@@ -1,15 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { archiveProduct, updateProduct } from "../../../src/Api/products";
-import { createTestDevice, pressControl } from "../../helpers/app";
+import { listLabels, pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createOpenEvent,
+    createSaleAt,
     createSetProduct,
     createStockedEvent,
     createStockedProduct,
 } from "../../helpers/factories";
-import { createSaleAt } from "../../Reports/support/documents";
-import { listLabels, openStats } from "./support";
+import { launchTab } from "../../helpers/navigation";
 
 let services, database, event, product;
 
@@ -32,7 +33,7 @@ beforeEach(async () => {
 });
 
 test("items are listed by revenue, unsold stocked ones with 0", async () => {
-    await openStats(services);
+    await launchTab(services, "Stats");
 
     expect(await listItemLabels()).toEqual([
         "Vol.3, Units 3, Revenue ¥1,500, Share 75%, Sell-through 100%",
@@ -42,7 +43,7 @@ test("items are listed by revenue, unsold stocked ones with 0", async () => {
 });
 
 test("the item chart is ordered by units", async () => {
-    await openStats(services);
+    await launchTab(services, "Stats");
 
     expect(await listLabels("img", /, \d+$/)).toEqual(["Postcard, 5", "Vol.3, 3", "Badge, 0"]);
 });
@@ -52,7 +53,7 @@ test.each([
     ["Sort by Item", ["Badge", "Postcard", "Vol.3"]],
     ["Revenue, descending", ["Badge", "Postcard", "Vol.3"]],
 ])('pressing "%s" orders the items as %j', async (headerName, expectedNames) => {
-    await openStats(services);
+    await launchTab(services, "Stats");
 
     await pressControl(headerName);
 
@@ -63,7 +64,7 @@ test("a renamed and archived product is listed under its current name", async ()
     await updateProduct(database, { productId: product.id, name: "Vol.3 reprint" });
     await archiveProduct(database, product.id);
 
-    await openStats(services);
+    await launchTab(services, "Stats");
 
     expect(await listItemNames()).toEqual(["Vol.3 reprint", "Postcard", "Badge"]);
 });
@@ -75,7 +76,7 @@ test("a component notes its copies in sets, which may take sell-through over 100
     });
     await createCompletedSale(database, { event, product: set });
 
-    await openStats(services);
+    await launchTab(services, "Stats");
 
     expect((await listItemLabels()).slice(0, 2)).toEqual([
         "Vol.3, +3 in sets, Units 3, Revenue ¥1,500, Share 50%, Sell-through 200%",
@@ -86,7 +87,7 @@ test("a component notes its copies in sets, which may take sell-through over 100
 test("tapping an item shows its result in each event", async () => {
     const winterFair = await createOpenEvent(database, { name: "Winter Fair", date: "2027-12-30" });
     await createCompletedSale(database, { event: winterFair, product });
-    await openStats(services);
+    await launchTab(services, "Stats");
 
     await pressControl(/^Vol\.3, Units/);
 

@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { setConsignment } from "../../../src/Api/consignments";
 import { archiveProduct } from "../../../src/Api/products";
 import { setBroughtCount } from "../../../src/Api/stock";
-import { createTestDevice, fillField, flushUpdates, pressControl } from "../../helpers/app";
+import { fillField, findAlert, findButton, pressControl } from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createOpenEvent,
@@ -11,14 +12,10 @@ import {
     createSingleProduct,
     createStockedProduct,
 } from "../../helpers/factories";
+import { launchTab } from "../../helpers/navigation";
 import { dumpTables } from "../../helpers/queries";
-import {
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    WRITE_FAILED_MESSAGE,
-} from "../events/helpers";
-import { findStockRow, launchStock, listRowLabels } from "./helpers";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
+import { listRowLabels } from "./support/rows";
 
 const OFFER_NAME = "Start from last event’s remaining";
 
@@ -37,7 +34,7 @@ const createSourceEvents = async () => {
 
 const launchCarryOver = async ({ services, database }) => {
     await createOpenEvent(database);
-    await launchStock(services);
+    await launchTab(services, "Stock");
     await pressControl(OFFER_NAME);
     await screen.findByLabelText("Vol.3");
 };
@@ -47,100 +44,95 @@ const chooseSourceEvent = async name => {
     await pressControl(name, "radio");
 };
 
-describe("carry-over", () => {
-    // A test can end while the next screen still loads. A nested hook runs before the unmount.
-    afterEach(flushUpdates);
+test("it is not offered when no other event has stock", async () => {
+    const { services, database } = await createTestDevice();
+    await createPlannedEvent(database, { name: "Spring Fair" });
+    await createPlannedEvent(database);
+    await createSingleProduct(database);
 
-    test("it is not offered when no other event has stock", async () => {
-        const { services, database } = await createTestDevice();
-        await createPlannedEvent(database, { name: "Spring Fair" });
-        await createPlannedEvent(database);
-        await createSingleProduct(database);
+    await launchTab(services, "Stock");
 
-        await launchStock(services);
+    expect(await findButton("Vol.3")).toBeOnTheScreen();
+    expect(screen.queryByText(OFFER_NAME)).not.toBeOnTheScreen();
+});
 
-        expect(await findStockRow("Vol.3")).toBeOnTheScreen();
-        expect(screen.queryByText(OFFER_NAME)).not.toBeOnTheScreen();
+test("only the circle's own positive counts of unarchived single products are prefilled", async () => {
+    const { services, database, springFair: event, book } = await createSourceEvents();
+    const { id: productId } = await createStockedProduct(database, {
+        event,
+        name: "Anthology",
     });
-
-    test("only the circle's own positive counts of unarchived single products are prefilled", async () => {
-        const { services, database, springFair: event, book } = await createSourceEvents();
-        const { id: productId } = await createStockedProduct(database, {
-            event,
-            name: "Anthology",
-        });
-        await setConsignment(database, {
-            eventId: event.id,
-            productId,
-            consignorName: "Moonlit Press",
-        });
-        const oldBook = await createStockedProduct(database, { event, name: "Vol.1" });
-        await archiveProduct(database, oldBook.id);
-        await createSetProduct(database, { components: [{ product: book }] });
-
-        await launchCarryOver({ services, database });
-
-        expect(screen.getByLabelText("Vol.3")).toHaveDisplayValue("6");
-        expect(screen.getByLabelText("Postcard")).toHaveDisplayValue("");
-        expect(screen.getByLabelText("Anthology")).toHaveDisplayValue("");
-        expect(screen.queryByLabelText("Vol.1")).not.toBeOnTheScreen();
-        expect(screen.queryByLabelText("Starter set")).not.toBeOnTheScreen();
+    await setConsignment(database, {
+        eventId: event.id,
+        productId,
+        consignorName: "Moonlit Press",
     });
+    const oldBook = await createStockedProduct(database, { event, name: "Vol.1" });
+    await archiveProduct(database, oldBook.id);
+    await createSetProduct(database, { components: [{ product: book }] });
 
-    test("saving sets brought, leaves an empty product not entered and ends the offer", async () => {
-        await launchCarryOver(await createSourceEvents());
+    await launchCarryOver({ services, database });
 
-        await pressControl("Save as brought");
+    expect(screen.getByLabelText("Vol.3")).toHaveDisplayValue("6");
+    expect(screen.getByLabelText("Postcard")).toHaveDisplayValue("");
+    expect(screen.getByLabelText("Anthology")).toHaveDisplayValue("");
+    expect(screen.queryByLabelText("Vol.1")).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText("Starter set")).not.toBeOnTheScreen();
+});
 
-        expect(await listRowLabels()).toEqual([
-            "Vol.3, Brought 6, Added 0, Sold 0, Remaining 6",
-            "Postcard, Brought 0, Added 0, Sold 0, Remaining —, Not entered",
-        ]);
-        expect(screen.queryByText(OFFER_NAME)).not.toBeOnTheScreen();
-    });
+test("saving sets brought, leaves an empty product not entered and ends the offer", async () => {
+    await launchCarryOver(await createSourceEvents());
 
-    test("another source event replaces the numbers", async () => {
-        await launchCarryOver(await createSourceEvents());
+    await pressControl("Save as brought");
 
-        await chooseSourceEvent("Winter Fair");
+    expect(await listRowLabels()).toEqual([
+        "Vol.3, Brought 6, Added 0, Sold 0, Remaining 6",
+        "Postcard, Brought 0, Added 0, Sold 0, Remaining —, Not entered",
+    ]);
+    expect(screen.queryByText(OFFER_NAME)).not.toBeOnTheScreen();
+});
 
-        expect(await screen.findByLabelText("Vol.3")).toHaveDisplayValue("25");
-    });
+test("another source event replaces the numbers", async () => {
+    await launchCarryOver(await createSourceEvents());
 
-    test.each([
-        ["Keep editing", "8"],
-        ["Discard", "25"],
-    ])("changing the source after an edit asks, and %s leaves %s", async (answer, expectedText) => {
-        await launchCarryOver(await createSourceEvents());
-        await fillField("Vol.3", "8");
+    await chooseSourceEvent("Winter Fair");
 
-        await chooseSourceEvent("Winter Fair");
-        await pressControl(answer);
+    expect(await screen.findByLabelText("Vol.3")).toHaveDisplayValue("25");
+});
 
-        expect(await screen.findByLabelText("Vol.3")).toHaveDisplayValue(expectedText);
-    });
+test.each([
+    ["Keep editing", "8"],
+    ["Discard", "25"],
+])("changing the source after an edit asks, and %s leaves %s", async (answer, expectedText) => {
+    await launchCarryOver(await createSourceEvents());
+    await fillField("Vol.3", "8");
 
-    test("an invalid number gets a message", async () => {
-        await launchCarryOver(await createSourceEvents());
+    await chooseSourceEvent("Winter Fair");
+    await pressControl(answer);
 
-        await fillField("Postcard", "-3");
-        await pressControl("Save as brought");
+    expect(await screen.findByLabelText("Vol.3")).toHaveDisplayValue(expectedText);
+});
 
-        expect(await findAlert("Enter a whole number from 0 to 99,999.")).toBeOnTheScreen();
-    });
+test("an invalid number gets a message", async () => {
+    await launchCarryOver(await createSourceEvents());
 
-    test("a failed save stores nothing and keeps the edited numbers for the next one", async () => {
-        const { services, database } = await createSourceEvents();
-        await launchCarryOver({ services, database });
-        await fillField("Postcard", "５０");
-        const tablesBefore = await dumpTables(database);
-        failNextStatement(services, "COMMIT");
+    await fillField("Postcard", "-3");
+    await pressControl("Save as brought");
 
-        await pressControl("Save as brought");
-        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-        expect(await dumpTables(database)).toEqual(tablesBefore);
+    expect(await findAlert("Enter a whole number from 0 to 99,999.")).toBeOnTheScreen();
+});
 
-        await pressControl("Save as brought");
-        expect(await findStockRow("Postcard")).toHaveAccessibleName(/Brought 50,/);
-    });
+test("a failed save stores nothing and keeps the edited numbers for the next one", async () => {
+    const { services, database } = await createSourceEvents();
+    await launchCarryOver({ services, database });
+    await fillField("Postcard", "５０");
+    const tablesBefore = await dumpTables(database);
+    failNextStatement(services, "COMMIT");
+
+    await pressControl("Save as brought");
+    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+    expect(await dumpTables(database)).toEqual(tablesBefore);
+
+    await pressControl("Save as brought");
+    expect(await findButton("Postcard")).toHaveAccessibleName(/Brought 50,/);
 });

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 import { setConsignment } from "../../../src/Api/consignments";
 import { listRecords } from "../../../src/Api/records";
 import { RECORD_TYPES } from "../../../src/Api/recordTypes";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import { fillField, findAlert, findButton, pressControl } from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import { createPlannedEvent, createStockedEvent } from "../../helpers/factories";
-import { findAlert } from "../events/helpers";
-import { findStockRow, launchStock } from "./helpers";
+import { launchTab } from "../../helpers/navigation";
 
 const openConsignmentSheet = async () => {
     await pressControl("Vol.3");
@@ -22,7 +22,7 @@ const launchConsignmentSheet = async () => {
         productId: product.id,
         consignorName: "Moonlit Press",
     });
-    await launchStock(services);
+    await launchTab(services, "Stock");
     await openConsignmentSheet();
     return { database, event, otherEvent };
 };
@@ -35,7 +35,7 @@ test("a consignor flags the row and rewrites no other event", async () => {
     await fillField("Consignor", "Studio Komorebi");
     await pressControl("Save");
 
-    expect(await findStockRow("Vol.3")).toHaveAccessibleName(/, Consigned$/);
+    expect(await findButton("Vol.3")).toHaveAccessibleName(/, Consigned$/);
     expect(await listConsignments(database)).toMatchObject([
         { eventId: otherEvent.id, consignorName: "Moonlit Press" },
         { eventId: event.id, consignorName: "Studio Komorebi" },
@@ -66,6 +66,6 @@ test("Remove consignment clears the flag in this event only", async () => {
 
     await pressControl("Remove consignment");
 
-    expect(await findStockRow("Vol.3")).toHaveAccessibleName(/Remaining 10$/);
+    expect(await findButton("Vol.3")).toHaveAccessibleName(/Remaining 10$/);
     expect(await listConsignments(database)).toMatchObject([{ eventId: otherEvent.id }]);
 });

@@ -1,36 +1,34 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { closeEvent } from "../../../src/Api/events";
 import { listRecords } from "../../../src/Api/records";
 import { RECORD_TYPES } from "../../../src/Api/recordTypes";
 import { setBroughtCount } from "../../../src/Api/stock";
-import { createTestDevice, flushUpdates, pressControl } from "../../helpers/app";
-import { setCurrentTime, setDeviceUtcOffset } from "../../helpers/clock";
 import {
-    createCompletedSale,
+    findAlert,
+    findButton,
+    findHeading,
+    getButton,
+    pressButtons,
+    pressButtonTwice,
+    pressControl,
+    queryButton,
+} from "../../helpers/controls";
+import { createMonitoredDevice, createTestDevice } from "../../helpers/devices";
+import {
     createOpenEvent,
     createPlannedEvent,
+    createSaleAt,
     createSetProduct,
     createSingleProduct,
     createStockedEvent,
 } from "../../helpers/factories";
-import {
-    createMonitoredDevice,
-    failNextStatement,
-    findAlert,
-    findHeading,
-    WRITE_FAILED_MESSAGE,
-} from "../events/helpers";
-import { findStockRow, launchStock, listRowNames } from "./helpers";
+import { launchTab } from "../../helpers/navigation";
+import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
+import { listRowNames } from "./support/rows";
 
 const launchSetBrought = async services => {
-    await launchStock(services);
+    await launchTab(services, "Stock");
     await pressControl("Set brought: Vol.3");
-};
-
-const pressKeys = async (...keys) => {
-    for (const key of keys) {
-        await pressControl(key);
-    }
 };
 
 const listMovements = database => listRecords(database, RECORD_TYPES.stockMovements);
@@ -42,10 +40,10 @@ describe("one product", () => {
         await closeEvent(database, event.id);
         await launchSetBrought(services);
 
-        await pressKeys("1", "00", "Delete last digit", "5");
+        await pressButtons("1", "00", "Delete last digit", "5");
         await pressControl("Save");
 
-        expect(await findStockRow("Vol.3")).toHaveAccessibleName(
+        expect(await findButton("Vol.3")).toHaveAccessibleName(
             "Vol.3, Brought 105, Added 0, Sold 0, Remaining 105",
         );
     });
@@ -57,14 +55,14 @@ describe("one product", () => {
         await launchSetBrought(services);
 
         expect(screen.getByRole("status")).toHaveAccessibleName("Brought 7");
-        expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+        expect(getButton("Save")).toBeDisabled();
     });
 
     test("closing the sheet with a typed number asks first", async () => {
         const { services, database } = await createTestDevice();
         await createStockedEvent({ database });
         await launchSetBrought(services);
-        await pressKeys("5");
+        await pressControl("5");
 
         await pressControl("Close");
 
@@ -89,14 +87,14 @@ describe("Save and next", () => {
     test("it walks through the single products, each from an empty keypad", async () => {
         await launchFirstProduct();
 
-        await pressKeys("2", "0");
+        await pressButtons("2", "0");
         await pressControl("Save and next");
         await waitForPostcard();
-        await pressKeys("5");
+        await pressControl("5");
         await pressControl("Save");
 
-        expect(await findStockRow("Vol.3")).toHaveAccessibleName(/Brought 20,/);
-        expect(await findStockRow("Postcard")).toHaveAccessibleName(/Brought 5,/);
+        expect(await findButton("Vol.3")).toHaveAccessibleName(/Brought 20,/);
+        expect(await findButton("Postcard")).toHaveAccessibleName(/Brought 5,/);
     });
 
     test("Skip stores nothing, and the last product has no next", async () => {
@@ -105,20 +103,15 @@ describe("Save and next", () => {
         await pressControl("Skip");
 
         expect(await listRowNames()).toEqual(["Postcard"]);
-        expect(screen.queryByRole("button", { name: "Save and next" })).not.toBeOnTheScreen();
+        expect(queryButton("Save and next")).not.toBeOnTheScreen();
         expect(await listMovements(database)).toEqual([]);
     });
 
     test("a double tap stores one movement", async () => {
         const { database, product } = await launchFirstProduct();
-        await pressKeys("7");
-        const nextButton = screen.getByRole("button", { name: "Save and next" });
+        await pressControl("7");
 
-        await act(async () => {
-            fireEvent.press(nextButton);
-            fireEvent.press(nextButton);
-        });
-        await flushUpdates();
+        await pressButtonTwice("Save and next");
 
         await waitForPostcard();
         expect(await listMovements(database)).toMatchObject([
@@ -128,7 +121,7 @@ describe("Save and next", () => {
 
     test("a failed save stays on the product and keeps the number", async () => {
         const { services, database } = await launchFirstProduct();
-        await pressKeys("7");
+        await pressControl("7");
         failNextStatement(services, "COMMIT");
 
         await pressControl("Save and next");
@@ -148,9 +141,11 @@ describe("past results", () => {
             const stockKey = { eventId: event.id, productId: product.id };
             await setBroughtCount(database, { ...stockKey, quantity: broughtCount });
         }
-        const clockSpies = [setCurrentTime(`${event.date}T12:40+09:00`), setDeviceUtcOffset(540)];
-        await createCompletedSale(database, { event, product, quantity: soldCount });
-        clockSpies.forEach(spy => spy.mockRestore());
+        await createSaleAt(database, `${event.date}T12:40`, {
+            event,
+            product,
+            quantity: soldCount,
+        });
     };
 
     const launchAfterEvents = async pastEvents => {

@@ -1,7 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { archiveProduct } from "../../../src/Api/products";
 import { addStock, adjustStock, setBroughtCount } from "../../../src/Api/stock";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import {
+    fillField,
+    findButton,
+    findHeading,
+    pressControl,
+    queryButton,
+} from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import {
     createCompletedSale,
     createPlannedEvent,
@@ -10,14 +17,14 @@ import {
     createStockedEvent,
     createStockedProduct,
 } from "../../helpers/factories";
-import { findHeading } from "../events/helpers";
-import { findStockRow, launchStock, listRowLabels, listRowNames } from "./helpers";
+import { chooseEvent, launchTab } from "../../helpers/navigation";
+import { listRowLabels, listRowNames } from "./support/rows";
 
 describe("guidance", () => {
     test("an event without products leads to the product form", async () => {
         const { services, database } = await createTestDevice();
         await createPlannedEvent(database);
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         await pressControl("Add product");
 
@@ -27,7 +34,7 @@ describe("guidance", () => {
     test("products without an event lead to the event form", async () => {
         const { services, database } = await createTestDevice();
         await createSingleProduct(database);
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         await pressControl("Create event");
 
@@ -44,7 +51,7 @@ describe("rows", () => {
         await adjustStock(database, { ...stockKey, sign: -1, quantity: 1, note: "Damaged" });
         await createCompletedSale(database, { event, product, quantity: 2 });
 
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         expect(await listRowLabels()).toEqual([
             "Vol.3, Brought 10, Added 5, Adjusted −1, Sold 2, Remaining 12",
@@ -58,7 +65,7 @@ describe("rows", () => {
         await createStockedProduct(database, { event, name: "Vol.1", broughtCount: 0 });
         await createSingleProduct(database, { name: "Postcard" });
 
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         expect(await listRowLabels()).toEqual([
             "Vol.3, Brought 3, Added 0, Sold 0, Remaining 3",
@@ -73,9 +80,9 @@ describe("rows", () => {
         const { event, product } = await createStockedEvent({ database, broughtCount: 1 });
         await createCompletedSale(database, { event, product, quantity: 3 });
 
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
-        expect(await findStockRow("Vol.3")).toHaveAccessibleName(/Remaining −2, Check count$/);
+        expect(await findButton("Vol.3")).toHaveAccessibleName(/Remaining −2, Check count$/);
         expect(screen.getByText("−2")).toHaveStyle({ color: "#C62828" });
     });
 
@@ -84,11 +91,11 @@ describe("rows", () => {
         const { product } = await createStockedEvent({ database, broughtCount: 9 });
         await createSetProduct(database, { components: [{ product, quantity: 2 }] });
 
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         expect(await listRowLabels()).toContain("Starter set, Sold 0, Remaining 4, Set");
         expect(screen.getByText("Vol.3 × 2")).toBeOnTheScreen();
-        expect(screen.queryByRole("button", { name: /Starter set/ })).not.toBeOnTheScreen();
+        expect(queryButton(/Starter set/)).not.toBeOnTheScreen();
     });
 
     test("an archived product is listed only where it has movements or sales", async () => {
@@ -101,7 +108,7 @@ describe("rows", () => {
             await archiveProduct(database, id);
         }
 
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         expect(await listRowLabels()).toEqual([
             "Stocked, Brought 10, Added 0, Sold 0, Remaining 10, Archived",
@@ -117,7 +124,7 @@ describe("with 300 products", () => {
         for (let index = 1; index <= 300; index += 1) {
             await createSingleProduct(database, { name: `Vol.${index}` });
         }
-        await launchStock(services);
+        await launchTab(services, "Stock");
     });
 
     test("only the rows near the viewport are mounted", async () => {
@@ -144,11 +151,6 @@ describe("the Brought filter", () => {
     const findFilterChip = isChecked =>
         screen.findByRole("checkbox", { name: "Brought", checked: isChecked });
 
-    const selectEvent = async name => {
-        await pressControl(/^Event: /);
-        await pressControl(name, "radio");
-    };
-
     /** Summer Fair has stock of "Vol.3" only, and Winter Fair of "Postcard" only. */
     const launchPartlyStockedEvents = async () => {
         const { services, database } = await createTestDevice();
@@ -156,14 +158,14 @@ describe("the Brought filter", () => {
         await createStockedEvent({ database });
         const { id: productId } = await createSingleProduct(database, { name: "Postcard" });
         await setBroughtCount(database, { eventId, productId, quantity: 30 });
-        await launchStock(services);
+        await launchTab(services, "Stock");
     };
 
     test("it is not offered when the whole catalogue is stocked", async () => {
         const { services, database } = await createTestDevice();
         await createStockedEvent({ database });
 
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         expect(await listRowNames()).toEqual(["Vol.3"]);
         expect(screen.queryByRole("checkbox")).not.toBeOnTheScreen();
@@ -183,10 +185,10 @@ describe("the Brought filter", () => {
         await launchPartlyStockedEvents();
         await pressControl("Brought", "checkbox");
 
-        await selectEvent("Winter Fair");
+        await chooseEvent("Winter Fair");
         expect(await findFilterChip(false)).toBeOnTheScreen();
 
-        await selectEvent("Summer Fair");
+        await chooseEvent("Summer Fair");
         expect(await findFilterChip(true)).toBeOnTheScreen();
     });
 });

@@ -1,13 +1,19 @@
 import { screen } from "@testing-library/react-native";
 import { addStock, adjustStock, listStockMovements, setBroughtCount } from "../../../src/Api/stock";
-import { createTestDevice, fillField, pressControl } from "../../helpers/app";
+import {
+    fillField,
+    findAlert,
+    findButton,
+    findHeading,
+    pressControl,
+} from "../../helpers/controls";
+import { createTestDevice } from "../../helpers/devices";
 import {
     createPlannedEvent,
     createSingleProduct,
     createStockedEvent,
 } from "../../helpers/factories";
-import { findAlert, findHeading } from "../events/helpers";
-import { findStockRow, launchStock } from "./helpers";
+import { launchTab } from "../../helpers/navigation";
 
 const QUANTITY_MESSAGE = "Enter a whole number from 1 to 99,999.";
 
@@ -15,7 +21,7 @@ const QUANTITY_MESSAGE = "Enter a whole number from 1 to 99,999.";
 const launchSheet = async actionName => {
     const { services, database } = await createTestDevice();
     const { event, product } = await createStockedEvent({ database, broughtCount: 10 });
-    await launchStock(services);
+    await launchTab(services, "Stock");
     await pressControl(`${actionName}: Vol.3`);
     return { database, stockKey: { eventId: event.id, productId: product.id } };
 };
@@ -28,7 +34,7 @@ describe("Add stock", () => {
         await fillField("Note", "Second box");
         await pressControl("Save");
 
-        expect(await findStockRow("Vol.3")).toHaveAccessibleName(
+        expect(await findButton("Vol.3")).toHaveAccessibleName(
             "Vol.3, Brought 10, Added 12, Sold 0, Remaining 22",
         );
         const [movement] = await listStockMovements(database, stockKey);
@@ -55,7 +61,7 @@ describe("Adjust", () => {
             await pressControl(reason, "radio");
             await pressControl("Save");
 
-            expect(await findStockRow("Vol.3")).toHaveAccessibleName(/Adjusted −1,.*Remaining 9$/);
+            expect(await findButton("Vol.3")).toHaveAccessibleName(/Adjusted −1,.*Remaining 9$/);
             const [movement] = await listStockMovements(database, stockKey);
             expect(movement).toMatchObject({ kind: "adjust", quantity: -1, note: reason });
         },
@@ -78,7 +84,7 @@ describe("Adjust", () => {
         await fillField("Reason", "Found under the table");
         await pressControl("Save");
 
-        expect(await findStockRow("Vol.3")).toHaveAccessibleName(/Adjusted \+2,.*Remaining 12$/);
+        expect(await findButton("Vol.3")).toHaveAccessibleName(/Adjusted \+2,.*Remaining 12$/);
     });
 
     test("it needs a reason and a quantity other than 0", async () => {
@@ -101,7 +107,7 @@ describe("history", () => {
         await setBroughtCount(database, { ...stockKey, quantity: 5 });
         await addStock(database, { ...stockKey, quantity: 20, note: "Second box" });
         await adjustStock(database, { ...stockKey, sign: -1, quantity: 1, note: "Damaged" });
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         await pressControl("Vol.3");
 
@@ -119,7 +125,7 @@ describe("history", () => {
         const { services, database } = await createTestDevice();
         await createPlannedEvent(database);
         await createSingleProduct(database);
-        await launchStock(services);
+        await launchTab(services, "Stock");
 
         await pressControl("Vol.3");
 

@@ -1,9 +1,8 @@
-import { screen } from "@testing-library/react-native";
-import { openTab, pressControl, renderApp } from "../../helpers/app";
+import { pressControl } from "../../../helpers/controls";
+import { launchTab } from "../../../helpers/navigation";
 
 export const launchCatalogue = async services => {
-    await renderApp(services);
-    await openTab("Stock");
+    await launchTab(services, "Stock");
     await pressControl("Catalogue");
 };
 
@@ -16,5 +15,3 @@ export const launchProductForm = async (services, productName) => {
     await launchCatalogue(services);
     await pressControl(productName);
 };
-
-export const findProductRow = name => screen.findByRole("button", { name });

@@ -1,6 +1,5 @@
-import { screen } from "@testing-library/react-native";
-import { pressControl } from "../../helpers/app";
-import { chooseEventAction, launchEvents } from "../events/helpers";
+import { pressControl } from "../../../helpers/controls";
+import { chooseEventAction, launchEvents } from "../../../helpers/navigation";
 
 export const launchCloseOut = async services => {
     await launchEvents(services);
@@ -11,5 +10,3 @@ export const launchStep = async (services, stepName) => {
     await launchCloseOut(services);
     await pressControl(stepName);
 };
-
-export const findStepRow = name => screen.findByRole("button", { name });

@@ -1,9 +1,9 @@
-import { updateAppState } from "../../src/Api/appState";
-import { getSnapshot, restoreSnapshot, setLastBackupTime } from "../../src/Api/backup";
-import { updateCart } from "../../src/Api/cart";
-import { createCashMovement, deleteCashMovement, saveCashCount } from "../../src/Api/cash";
-import { completeSale, voidSaleAndRestoreCart } from "../../src/Api/checkout";
-import { deleteConsignment, setConsignment } from "../../src/Api/consignments";
+import { updateAppState } from "../../../src/Api/appState";
+import { getSnapshot, restoreSnapshot, setLastBackupTime } from "../../../src/Api/backup";
+import { updateCart } from "../../../src/Api/cart";
+import { createCashMovement, deleteCashMovement, saveCashCount } from "../../../src/Api/cash";
+import { completeSale, voidSaleAndRestoreCart } from "../../../src/Api/checkout";
+import { deleteConsignment, setConsignment } from "../../../src/Api/consignments";
 import {
     closeEvent,
     createEvent,
@@ -12,8 +12,8 @@ import {
     selectEvent,
     setBroughtFilter,
     updateEvent,
-} from "../../src/Api/events";
-import { createExpense, deleteExpense, updateExpense } from "../../src/Api/expenses";
+} from "../../../src/Api/events";
+import { createExpense, deleteExpense, updateExpense } from "../../../src/Api/expenses";
 import {
     archiveProduct,
     createProduct,
@@ -21,14 +21,19 @@ import {
     reorderProducts,
     unarchiveProduct,
     updateProduct,
-} from "../../src/Api/products";
-import { setPaymentMethod, voidSale } from "../../src/Api/sales";
-import { updateSettings } from "../../src/Api/settings";
-import { prepareLaunch } from "../../src/Api/sharedState";
-import { addStock, adjustStock, setBroughtCount, setBroughtCounts } from "../../src/Api/stock";
-import { adjustStockToCount, saveStockCounts } from "../../src/Api/stockCounts";
-import { addProduct } from "../../src/Domain/cart";
-import { COVER_DATA_URI, createCompletedSale, createStockedEvent, fillCart } from "./factories";
+} from "../../../src/Api/products";
+import { setPaymentMethod, voidSale } from "../../../src/Api/sales";
+import { updateSettings } from "../../../src/Api/settings";
+import { prepareLaunch } from "../../../src/Api/sharedState";
+import { addStock, adjustStock, setBroughtCount, setBroughtCounts } from "../../../src/Api/stock";
+import { adjustStockToCount, saveStockCounts } from "../../../src/Api/stockCounts";
+import { addProduct } from "../../../src/Domain/cart";
+import {
+    COVER_DATA_URI,
+    createCompletedSale,
+    createStockedEvent,
+    fillCart,
+} from "../../helpers/factories";
 
 const defineScenario = (runWrite, arrangeInput) => ({
     name: runWrite.name,
