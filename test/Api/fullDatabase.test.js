@@ -109,16 +109,16 @@ beforeEach(async () => {
 test.each(Object.entries(ARRANGEMENTS))(
     "%s changes nothing in a full database, and is saved once there is space",
     async (_description, arrangeWrite) => {
-        const write = await arrangeWrite(records);
+        const scenario = await arrangeWrite(records);
         await forbidGrowth();
 
-        const { error, originalTables } = await repeatUntilFailure(write);
+        const { error, originalTables } = await repeatUntilFailure(scenario);
 
         expect(error.code).toBe("DISK_FULL");
         expect(await dumpTables(database)).toEqual(originalTables);
 
         await allowGrowth();
-        await write.runWrite();
+        await scenario.runWrite();
         // Opening rolls back, so only a committed write remains.
         expect(await dumpTables(await openDatabase(sqlite))).not.toEqual(originalTables);
     },

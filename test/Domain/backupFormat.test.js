@@ -98,10 +98,12 @@ describe("parseBackupRecords", () => {
         expect(() => parseBackupRecords("covers", [cover])).toThrow("invalid dataUri");
     });
 
-    test("a missing optional field takes its default, and a missing nullable field is null", () => {
-        const product = parseRecord("products", { kind: undefined, category: undefined });
+    test("a missing optional field takes its default", () => {
+        expect(parseRecord("products", { kind: undefined }).kind).toBe("single");
+    });
 
-        expect(product).toMatchObject({ kind: "single", category: null });
+    test("a missing nullable field is null", () => {
+        expect(parseRecord("products", { category: undefined }).category).toBeNull();
     });
 
     test("a missing utcOffsetMinutes is the device's offset", () => {

@@ -73,13 +73,23 @@ describe("deleting", () => {
         await pressControl("Delete product");
     };
 
-    test("a product sold only inside a set is refused and can be archived instead", async () => {
+    test("a product sold only inside a set is refused", async () => {
+        const { services, database } = await createTestDevice();
+        const { event, product } = await createStockedEvent({ database });
+        const set = await createSetProduct(database, { components: [{ product }] });
+        await createCompletedSale(database, { event, product: set });
+
+        await launchDeleteDialog(services);
+
+        expect(await findHeading("This product cannot be deleted")).toBeOnTheScreen();
+    });
+
+    test("a refused product can be archived instead", async () => {
         const { services, database } = await createTestDevice();
         const { event, product } = await createStockedEvent({ database });
         const set = await createSetProduct(database, { components: [{ product }] });
         await createCompletedSale(database, { event, product: set });
         await launchDeleteDialog(services);
-        expect(await findHeading("This product cannot be deleted")).toBeOnTheScreen();
 
         await pressControl("Archive");
 
@@ -107,19 +117,28 @@ describe("deleting", () => {
         expect(await screen.findByText(/^Its stock entries in every event/)).toBeOnTheScreen();
     });
 
-    test("a failed delete shows a message and changes nothing, and the next one works", async () => {
-        const { services, database } = await createMonitoredDevice();
-        await createStockedEvent({ database });
-        await launchDeleteDialog(services);
-        const tablesBefore = await dumpTables(database);
-        failNextStatement(services, "COMMIT");
+    describe("a failed delete", () => {
+        let services, database, originalTables;
 
-        await pressControl("Delete");
-        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-        expect(await dumpTables(database)).toEqual(tablesBefore);
+        beforeEach(async () => {
+            ({ services, database } = await createMonitoredDevice());
+            await createStockedEvent({ database });
+            await launchDeleteDialog(services);
+            originalTables = await dumpTables(database);
+            failNextStatement(services, "COMMIT");
+            await pressControl("Delete");
+        });
 
-        await pressControl("Delete");
-        expect(await findHeading("Add your products")).toBeOnTheScreen();
+        test("shows a message and changes nothing", async () => {
+            expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+            expect(await dumpTables(database)).toEqual(originalTables);
+        });
+
+        test("succeeds on the next attempt", async () => {
+            await pressControl("Delete");
+
+            expect(await findHeading("Add your products")).toBeOnTheScreen();
+        });
     });
 
     describe("a component of two sets", () => {

@@ -23,6 +23,11 @@ const launchFilledForm = async (services, { name = "Vol.4", price = "500" } = {}
     await fillField("Price", price);
 };
 
+const blurField = async label => {
+    fireEvent(screen.getByLabelText(label), "blur");
+    await flushUpdates();
+};
+
 test("Save and add next stores the product and empties the form", async () => {
     const { services, database } = await createTestDevice();
     await launchFilledForm(services);
@@ -55,16 +60,24 @@ describe("input", () => {
         expect(await listProducts(database)).toEqual([]);
     });
 
-    test("a message appears when the field is left and goes once it is corrected", async () => {
+    test("a message appears only when the field loses focus", async () => {
         const { services } = await createTestDevice();
         await launchFilledForm(services, { price: "1,5" });
         expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
 
-        fireEvent(screen.getByLabelText("Price"), "blur");
-        await flushUpdates();
+        await blurField("Price");
+
         expect(await findAlert(PRICE_MESSAGE)).toBeOnTheScreen();
+    });
+
+    test("correcting the field removes its message", async () => {
+        const { services } = await createTestDevice();
+        await launchFilledForm(services, { price: "1,5" });
+        await blurField("Price");
+        await findAlert(PRICE_MESSAGE);
 
         await fillField("Price", "1,500");
+
         expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
     });
 
@@ -196,18 +209,27 @@ describe("saving", () => {
         expect(await listProducts(database)).toHaveLength(1);
     });
 
-    test("a failed save keeps the input for the next one", async () => {
-        const { services, database } = await createMonitoredDevice();
-        await launchFilledForm(services);
-        failNextStatement(services, "COMMIT");
+    describe("a failed save", () => {
+        let services, database;
 
-        await pressControl("Save");
-        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-        expect(screen.getByLabelText("Name")).toHaveDisplayValue("Vol.4");
-        expect(await listProducts(database)).toEqual([]);
+        beforeEach(async () => {
+            ({ services, database } = await createMonitoredDevice());
+            await launchFilledForm(services);
+            failNextStatement(services, "COMMIT");
+            await pressControl("Save");
+        });
 
-        await pressControl("Save");
-        expect(await findButton("Vol.4")).toHaveTextContent(/¥500/);
+        test("shows a message and changes nothing", async () => {
+            expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+            expect(screen.getByLabelText("Name")).toHaveDisplayValue("Vol.4");
+            expect(await listProducts(database)).toEqual([]);
+        });
+
+        test("keeps the input for the next attempt", async () => {
+            await pressControl("Save");
+
+            expect(await findButton("Vol.4")).toHaveTextContent(/¥500/);
+        });
     });
 });
 

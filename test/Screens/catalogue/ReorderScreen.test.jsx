@@ -85,14 +85,24 @@ test("moves that are still being saved survive Done", async () => {
     await waitFor(async () => expect(await listStoredNames(database)).toEqual(["C", "A", "B"]));
 });
 
-test("a failed move shows a message and changes nothing, and the next one works", async () => {
-    const { services, database } = await launchReorder();
-    failNextStatement(services, "COMMIT");
+describe("a failed move", () => {
+    let services, database;
 
-    fireRowAction("A", "moveDown");
-    await expectOrder(database, ["A", "B", "C"]);
-    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+    beforeEach(async () => {
+        ({ services, database } = await launchReorder());
+        failNextStatement(services, "COMMIT");
+        fireRowAction("A", "moveDown");
+        await flushUpdates();
+    });
 
-    fireRowAction("C", "moveUp");
-    await expectOrder(database, ["A", "C", "B"]);
+    test("shows a message and changes nothing", async () => {
+        await expectOrder(database, ["A", "B", "C"]);
+        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
+
+    test("does not block the next move", async () => {
+        fireRowAction("C", "moveUp");
+
+        await expectOrder(database, ["A", "C", "B"]);
+    });
 });

@@ -90,17 +90,26 @@ test("deleting the selected event selects a remaining one", async () => {
     expect(await screen.findByLabelText("Event: Winter Fair, Planned")).toBeOnTheScreen();
 });
 
-test("a failed delete shows a message and changes nothing, and the next one works", async () => {
-    const { services, database } = await createMonitoredDevice();
-    await createStockedEvent({ database });
-    await launchDeleteDialog(services);
-    const tablesBefore = await dumpTables(database);
-    failNextStatement(services, "COMMIT");
+describe("a failed delete", () => {
+    let services, database, originalTables;
 
-    await pressControl("Delete");
-    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(await dumpTables(database)).toEqual(tablesBefore);
+    beforeEach(async () => {
+        ({ services, database } = await createMonitoredDevice());
+        await createStockedEvent({ database });
+        await launchDeleteDialog(services);
+        originalTables = await dumpTables(database);
+        failNextStatement(services, "COMMIT");
+        await pressControl("Delete");
+    });
 
-    await pressControl("Delete");
-    expect(await findHeading("Create your first event")).toBeOnTheScreen();
+    test("shows a message and changes nothing", async () => {
+        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+        expect(await dumpTables(database)).toEqual(originalTables);
+    });
+
+    test("succeeds on the next attempt", async () => {
+        await pressControl("Delete");
+
+        expect(await findHeading("Create your first event")).toBeOnTheScreen();
+    });
 });

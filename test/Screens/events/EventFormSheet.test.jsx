@@ -67,18 +67,27 @@ test("invalid fields each get a message, and nothing is stored", async () => {
     expect(await listEvents(database)).toEqual([]);
 });
 
-test("a failed save keeps the input for the next one", async () => {
-    const { services, database } = await createMonitoredDevice();
-    await launchNewEventForm(services);
-    await fillField("Name", "Summer Fair");
-    failNextStatement(services, "COMMIT");
+describe("a failed save", () => {
+    let services, database;
 
-    await pressControl("Save");
-    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(await listEvents(database)).toEqual([]);
+    beforeEach(async () => {
+        ({ services, database } = await createMonitoredDevice());
+        await launchNewEventForm(services);
+        await fillField("Name", "Summer Fair");
+        failNextStatement(services, "COMMIT");
+        await pressControl("Save");
+    });
 
-    await pressControl("Save");
-    expect(await screen.findByRole("radio", { name: /^Summer Fair/ })).toBeOnTheScreen();
+    test("shows a message and changes nothing", async () => {
+        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+        expect(await listEvents(database)).toEqual([]);
+    });
+
+    test("keeps the input for the next attempt", async () => {
+        await pressControl("Save");
+
+        expect(await screen.findByRole("radio", { name: /^Summer Fair/ })).toBeOnTheScreen();
+    });
 });
 
 test("closing an edited sheet asks first", async () => {

@@ -40,8 +40,8 @@ test("an event's sales total leaves out voided sales", async () => {
     const { services, database } = await createTestDevice();
     const { event, product } = await createStockedEvent({ database });
     await createCompletedSale(database, { event, product, quantity: 3 });
-    const mistakenSale = await createCompletedSale(database, { event, product });
-    await voidSale(database, { saleId: mistakenSale.id });
+    const voidedSale = await createCompletedSale(database, { event, product });
+    await voidSale(database, { saleId: voidedSale.id });
 
     await launchEvents(services);
 

@@ -50,10 +50,15 @@ describe("switching", () => {
         return { services, database, event };
     };
 
-    test("it asks to close the open event, and warns about the cart", async () => {
+    test("it asks to close the open event", async () => {
         await launchSwitchDialog();
 
         expect(await findHeading("Close “Summer Fair”?")).toBeOnTheScreen();
+    });
+
+    test("it warns about the cart", async () => {
+        await launchSwitchDialog();
+
         expect(screen.getByText(CART_WARNING)).toBeOnTheScreen();
     });
 
@@ -78,18 +83,27 @@ describe("switching", () => {
         expect((await getStoredCart(database)).lines).toHaveLength(1);
     });
 
-    test("a failed switch shows a message and changes nothing, and the next one works", async () => {
-        const { services, database } = await launchSwitchDialog();
-        const tablesBefore = await dumpTables(database);
-        failNextStatement(services, "COMMIT");
+    describe("a failed switch", () => {
+        let services, database, originalTables;
 
-        await pressControl("Close and open");
-        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-        expect(await dumpTables(database)).toEqual(tablesBefore);
-        expect(await listBackupTriggers(services)).toEqual([]);
+        beforeEach(async () => {
+            ({ services, database } = await launchSwitchDialog());
+            originalTables = await dumpTables(database);
+            failNextStatement(services, "COMMIT");
+            await pressControl("Close and open");
+        });
 
-        await pressControl("Close and open");
-        expect(await screen.findByLabelText("Event: Winter Fair, Open")).toBeOnTheScreen();
+        test("shows a message and changes nothing", async () => {
+            expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+            expect(await dumpTables(database)).toEqual(originalTables);
+            expect(await listBackupTriggers(services)).toEqual([]);
+        });
+
+        test("succeeds on the next attempt", async () => {
+            await pressControl("Close and open");
+
+            expect(await screen.findByLabelText("Event: Winter Fair, Open")).toBeOnTheScreen();
+        });
     });
 });
 

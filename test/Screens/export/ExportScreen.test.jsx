@@ -16,7 +16,7 @@ import { dumpTables } from "../../helpers/queries";
 
 let services, database, product, sale;
 
-const openExport = async () => {
+const launchExport = async () => {
     await launchTab(services, "Stats");
     await pressControl("Export");
 };
@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 describe("preview", () => {
     test("the PDF preview has the event, the item table and the hourly chart", async () => {
-        await openExport();
+        await launchExport();
 
         expect(await screen.findByText("Summer Fair · Aug 15, 2027")).toBeOnTheScreen();
         expect(
@@ -40,7 +40,7 @@ describe("preview", () => {
     });
 
     test("the text preview is the text of the file", async () => {
-        await openExport();
+        await launchExport();
         await pressControl("Text", "radio");
 
         await pressControl("Share");
@@ -51,7 +51,7 @@ describe("preview", () => {
 
     test("the CSV preview has the first ten rows and the row count", async () => {
         await copySale(database, { sale, copyCount: 11 });
-        await openExport();
+        await launchExport();
 
         await pressControl("CSV", "radio");
 
@@ -63,7 +63,7 @@ describe("preview", () => {
     test("an event without sales cannot be exported", async () => {
         await createOpenEvent(database, { name: "Winter Fair" });
 
-        await openExport();
+        await launchExport();
 
         expect(
             await screen.findByRole("button", { name: "Share", disabled: true }),
@@ -78,7 +78,7 @@ describe("delivery", () => {
         ["Text", "hanpucho_Summer Fair_2027-08-15.txt"],
         ["PDF", "hanpucho_Summer Fair_2027-08-15.pdf"],
     ])("%s is saved as %s", async (formatName, fileName) => {
-        await openExport();
+        await launchExport();
         await pressControl(formatName, "radio");
 
         await pressControl("Save to files");
@@ -90,7 +90,7 @@ describe("delivery", () => {
     test("the scope All events exports the sum of the events", async () => {
         const event = await createOpenEvent(database, { name: "Winter Fair" });
         await createCompletedSale(database, { event, product });
-        await openExport();
+        await launchExport();
         await pressControl("All events", "radio");
 
         await pressControl("Share");
@@ -112,7 +112,7 @@ describe("delivery", () => {
     });
 
     test("a double tap on Share opens one share sheet", async () => {
-        await openExport();
+        await launchExport();
         const shareButton = getButton("Share");
 
         fireEvent.press(shareButton);
@@ -124,7 +124,7 @@ describe("delivery", () => {
 
     test("a cancelled share says so", async () => {
         services.shareSheet.shareFile.mockResolvedValueOnce("cancelled");
-        await openExport();
+        await launchExport();
 
         await pressControl("Share");
 
@@ -133,7 +133,7 @@ describe("delivery", () => {
 
     test("a cancelled save says so", async () => {
         services.documentPicker.saveDocument.mockResolvedValueOnce("cancelled");
-        await openExport();
+        await launchExport();
 
         await pressControl("Save to files");
 
@@ -149,7 +149,7 @@ describe("delivery", () => {
         services.pdfRenderer.renderPdf.mockRejectedValueOnce(
             new DomainError(code, "renderPdf failed"),
         );
-        await openExport();
+        await launchExport();
         const originalTables = await dumpTables(database);
 
         await pressControl("Share");

@@ -23,7 +23,7 @@ import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFail
 import { launchStep } from "./support/launch";
 
 /** Creates an open event whose starting change is 3,000. */
-const createCashBox = async () => {
+const createDeviceWithOpeningCash = async () => {
     const { services, database } = await createMonitoredDevice();
     const event = await createOpenEvent(database, { openingCashAmount: 3000 });
     return { services, database, event };
@@ -33,13 +33,13 @@ const launchCashCount = services => launchStep(services, "Cash count");
 
 describe("expected cash", () => {
     test("it adds cash sale totals and cash movements to the starting change", async () => {
-        const { services, database, event } = await createCashBox();
+        const { services, database, event } = await createDeviceWithOpeningCash();
         const product = await createStockedProduct(database, { event, price: 400 });
         await createCompletedSale(database, { event, product, payment: createCashPayment(500) });
         const cashlessSale = await createCompletedSale(database, { event, product });
         await setPaymentMethod(database, { saleId: cashlessSale.id, paymentMethod: "cashless" });
-        const mistakenSale = await createCompletedSale(database, { event, product });
-        await voidSale(database, { saleId: mistakenSale.id });
+        const voidedSale = await createCompletedSale(database, { event, product });
+        await voidSale(database, { saleId: voidedSale.id });
         await createCashMovement(database, { eventId: event.id, sign: -1, amount: 700 });
         await createExpense(database, { eventId: event.id, category: "travel", amount: 900 });
 
@@ -52,7 +52,7 @@ describe("expected cash", () => {
     });
 
     test("editing the starting change updates it and keeps the typed count", async () => {
-        const { services } = await createCashBox();
+        const { services } = await createDeviceWithOpeningCash();
         await launchCashCount(services);
         await fillField("¥1,000", "5");
 
@@ -65,7 +65,7 @@ describe("expected cash", () => {
     });
 
     test("recording cash in updates it and keeps the typed count", async () => {
-        const { services } = await createCashBox();
+        const { services } = await createDeviceWithOpeningCash();
         await launchCashCount(services);
         await fillField("¥1,000", "5");
 
@@ -83,7 +83,7 @@ describe("expected cash", () => {
 
 describe("counting yen", () => {
     test("every note and coin starts empty", async () => {
-        const { services } = await createCashBox();
+        const { services } = await createDeviceWithOpeningCash();
 
         await launchCashCount(services);
 
@@ -97,7 +97,7 @@ describe("counting yen", () => {
         ["10", "Matching ¥0"],
         ["１２", "Over by ¥200"],
     ])("two ¥1,000 notes and %s ¥100 coins read %s while typing", async (coinCount, expected) => {
-        const { services } = await createCashBox();
+        const { services } = await createDeviceWithOpeningCash();
         await launchCashCount(services);
 
         await fillField("¥1,000", "2");
@@ -107,7 +107,7 @@ describe("counting yen", () => {
     });
 
     test("a saved count reopens as typed, with 0 distinct from empty", async () => {
-        const { services } = await createCashBox();
+        const { services } = await createDeviceWithOpeningCash();
         await launchCashCount(services);
         await fillField("¥500", "6");
         await fillField("¥100", "0");
@@ -125,7 +125,7 @@ describe("counting yen", () => {
         ["", /Not counted/],
         ["6", /Matching/],
     ])("replacing the only entry with %j makes the step read %s", async (text, expectedState) => {
-        const { services, database, event } = await createCashBox();
+        const { services, database, event } = await createDeviceWithOpeningCash();
         const entries = [{ denomination: 500, quantity: 4 }];
         await saveCashCount(database, { eventId: event.id, entries });
         await launchCashCount(services);
@@ -137,7 +137,7 @@ describe("counting yen", () => {
     });
 
     test("an invalid quantity gets a message, and nothing is stored", async () => {
-        const { services, database } = await createCashBox();
+        const { services, database } = await createDeviceWithOpeningCash();
         await launchCashCount(services);
 
         await fillField("¥1,000", "3");
@@ -148,24 +148,34 @@ describe("counting yen", () => {
         expect(await listRecords(database, RECORD_TYPES.cashCounts)).toEqual([]);
     });
 
-    test("a failed save keeps the count, and leaving then asks first", async () => {
-        const { services } = await createCashBox();
+    test("a failed save shows a message and keeps the count", async () => {
+        const { services } = await createDeviceWithOpeningCash();
         await launchCashCount(services);
         await fillField("¥1,000", "3");
         failNextStatement(services, "COMMIT");
 
         await pressControl("Save count");
+
         expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
         expect(screen.getByLabelText("Counted ¥3,000")).toBeOnTheScreen();
+    });
+
+    test("leaving after a failed save asks first", async () => {
+        const { services } = await createDeviceWithOpeningCash();
+        await launchCashCount(services);
+        await fillField("¥1,000", "3");
+        failNextStatement(services, "COMMIT");
+        await pressControl("Save count");
 
         await pressControl("Back");
+
         expect(await findHeading("Discard your changes?")).toBeOnTheScreen();
     });
 });
 
 describe("counting another currency", () => {
     beforeEach(async () => {
-        const { services, database } = await createCashBox();
+        const { services, database } = await createDeviceWithOpeningCash();
         await updateSettings(database, { currency: "NT$" });
         await launchCashCount(services);
     });

@@ -56,18 +56,27 @@ test("an amount of 0 gets a message", async () => {
     expect(await listCashMovements(database)).toEqual([]);
 });
 
-test("a failed delete shows a message and changes nothing, and the next one works", async () => {
-    const { services, database } = await createMonitoredDevice();
-    const { id: eventId } = await createOpenEvent(database);
-    await createCashMovement(database, { eventId, sign: -1, amount: 800, note: "Lunch" });
-    await launchCashMovements(services);
-    await pressControl("Remove Lunch");
-    failNextStatement(services, "DELETE");
+describe("a failed delete", () => {
+    let services, database;
 
-    await pressControl("Delete");
-    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(await listCashMovements(database)).toHaveLength(1);
+    beforeEach(async () => {
+        ({ services, database } = await createMonitoredDevice());
+        const { id: eventId } = await createOpenEvent(database);
+        await createCashMovement(database, { eventId, sign: -1, amount: 800, note: "Lunch" });
+        await launchCashMovements(services);
+        await pressControl("Remove Lunch");
+        failNextStatement(services, "DELETE");
+        await pressControl("Delete");
+    });
 
-    await pressControl("Delete");
-    expect(await findHeading("No cash in or out")).toBeOnTheScreen();
+    test("shows a message and changes nothing", async () => {
+        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+        expect(await listCashMovements(database)).toHaveLength(1);
+    });
+
+    test("succeeds on the next attempt", async () => {
+        await pressControl("Delete");
+
+        expect(await findHeading("No cash in or out")).toBeOnTheScreen();
+    });
 });

@@ -90,19 +90,28 @@ test("editing the amount keeps the category and note", async () => {
     ]);
 });
 
-test("a failed delete shows a message and changes nothing, and the next one works", async () => {
-    const { services, database } = await createEventWithExpense();
-    await launchExpenses(services);
-    await pressControl("Travel");
-    await pressControl("Delete");
-    await findHeading("Delete “Travel”?");
-    failNextStatement(services, "DELETE");
+describe("a failed delete", () => {
+    let services, database;
 
-    await pressControl("Delete");
-    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(await listExpenses(database)).toHaveLength(1);
+    beforeEach(async () => {
+        ({ services, database } = await createEventWithExpense());
+        await launchExpenses(services);
+        await pressControl("Travel");
+        await pressControl("Delete");
+        await findHeading("Delete “Travel”?");
+        failNextStatement(services, "DELETE");
+        await pressControl("Delete");
+    });
 
-    await pressControl("Delete");
-    expect(await findHeading("No expenses yet")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Profit ¥5,000")).toBeOnTheScreen();
+    test("shows a message and changes nothing", async () => {
+        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+        expect(await listExpenses(database)).toHaveLength(1);
+    });
+
+    test("succeeds on the next attempt", async () => {
+        await pressControl("Delete");
+
+        expect(await findHeading("No expenses yet")).toBeOnTheScreen();
+        expect(screen.getByLabelText("Profit ¥5,000")).toBeOnTheScreen();
+    });
 });

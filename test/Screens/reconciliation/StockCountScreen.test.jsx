@@ -23,7 +23,7 @@ import { getRemainingCount } from "../../helpers/queries";
 import { launchStep } from "./support/launch";
 
 /** Creates an open event with 10 of "Vol.3" and 30 of "Postcard". */
-const createStock = async () => {
+const createDeviceWithStock = async () => {
     const { services, database } = await createTestDevice();
     const { event, product } = await createStockedEvent({ database, broughtCount: 10 });
     await createStockedProduct(database, { event, name: "Postcard", broughtCount: 30 });
@@ -34,7 +34,7 @@ const launchStockCount = services => launchStep(services, "Stock count");
 
 describe("counting", () => {
     test("only stocked single products are listed, and none is prefilled", async () => {
-        const { services, database, product } = await createStock();
+        const { services, database, product } = await createDeviceWithStock();
         await createSingleProduct(database, { name: "Vol.4" });
         await createSetProduct(database, { components: [{ product }] });
 
@@ -50,7 +50,7 @@ describe("counting", () => {
         ["10", "Matching"],
         ["１１", "+1"],
     ])("a count of %s against 10 remaining reads %s", async (text, expectedDifference) => {
-        const { services } = await createStock();
+        const { services } = await createDeviceWithStock();
         await launchStockCount(services);
 
         await fillField("Vol.3", text);
@@ -59,7 +59,7 @@ describe("counting", () => {
     });
 
     test("a saved count of 0 counts as counted and changes no stock", async () => {
-        const { services, database, event, product } = await createStock();
+        const { services, database, event, product } = await createDeviceWithStock();
         await launchStockCount(services);
 
         await fillField("Vol.3", "0");
@@ -70,7 +70,7 @@ describe("counting", () => {
     });
 
     test("a stored count matches once the duplicate sale is voided", async () => {
-        const { services, database, event, product } = await createStock();
+        const { services, database, event, product } = await createDeviceWithStock();
         await createCompletedSale(database, { event, product, quantity: 3 });
         const duplicateSale = await createCompletedSale(database, { event, product });
         const entries = [{ productId: product.id, quantity: 7 }];
@@ -84,7 +84,7 @@ describe("counting", () => {
     });
 
     test("an invalid count gets a message and no Adjust to match", async () => {
-        const { services } = await createStock();
+        const { services } = await createDeviceWithStock();
         await launchStockCount(services);
 
         await fillField("Vol.3", "100000");
@@ -116,7 +116,7 @@ describe("Adjust to match", () => {
     };
 
     test("it records the difference as an adjustment", async () => {
-        const { services, database, event, product } = await createStock();
+        const { services, database, event, product } = await createDeviceWithStock();
         await launchStockCount(services);
 
         await adjustBookToEight();
@@ -128,7 +128,7 @@ describe("Adjust to match", () => {
     });
 
     test("it stores that count, so leaving asks nothing", async () => {
-        const { services } = await createStock();
+        const { services } = await createDeviceWithStock();
         await launchStockCount(services);
         await adjustBookToEight();
 
@@ -138,12 +138,21 @@ describe("Adjust to match", () => {
         expect(await findButton("Stock count")).toHaveTextContent(/1 of 2 counted · Matching/);
     });
 
-    test("another product's typed count stays, and leaving asks about it", async () => {
-        const { services } = await createStock();
+    test("another product's typed count stays", async () => {
+        const { services } = await createDeviceWithStock();
+        await launchStockCount(services);
+        await fillField("Postcard", "29");
+
+        await adjustBookToEight();
+
+        expect(screen.getByLabelText("Postcard")).toHaveDisplayValue("29");
+    });
+
+    test("leaving asks about another product's typed count", async () => {
+        const { services } = await createDeviceWithStock();
         await launchStockCount(services);
         await fillField("Postcard", "29");
         await adjustBookToEight();
-        expect(screen.getByLabelText("Postcard")).toHaveDisplayValue("29");
 
         await pressControl("Back");
 
@@ -151,7 +160,7 @@ describe("Adjust to match", () => {
     });
 
     test("clearing the stored count afterwards is an unsaved edit", async () => {
-        const { services } = await createStock();
+        const { services } = await createDeviceWithStock();
         await launchStockCount(services);
         await adjustBookToEight();
         await fillField("Vol.3", "");

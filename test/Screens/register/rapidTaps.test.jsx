@@ -6,7 +6,7 @@ import { getTile, launchRegister, tapTiles } from "../../helpers/register";
 import { getCartSummary } from "./support/controls";
 import { createPausableSqlite } from "./support/pausableSqlite";
 
-const launchSlowRegister = () => launchRegister({ sqlite: createPausableSqlite() });
+const launchPausableRegister = () => launchRegister({ sqlite: createPausableSqlite() });
 
 /** Presses every one of `controls` before SQLite has answered the first press. */
 const pressBeforeCommit = async ({ sqlite }, controls) => {
@@ -19,7 +19,7 @@ const pressBeforeCommit = async ({ sqlite }, controls) => {
 };
 
 test("a tap reaches the screen only after its commit", async () => {
-    const { services } = await launchSlowRegister();
+    const { services } = await launchPausableRegister();
     services.sqlite.pauseStatements();
 
     await tapTiles("Vol.3");
@@ -29,7 +29,7 @@ test("a tap reaches the screen only after its commit", async () => {
 });
 
 test("twenty tile taps add twenty", async () => {
-    const { services, database } = await launchSlowRegister();
+    const { services, database } = await launchPausableRegister();
 
     await pressBeforeCommit(services, Array(20).fill(getTile("Vol.3")));
 
@@ -38,7 +38,7 @@ test("twenty tile taps add twenty", async () => {
 });
 
 test("tile taps and undo apply in the order of the presses", async () => {
-    const { services } = await launchSlowRegister();
+    const { services } = await launchPausableRegister();
     await tapTiles("Vol.3");
 
     await pressBeforeCommit(services, [
@@ -51,7 +51,7 @@ test("tile taps and undo apply in the order of the presses", async () => {
 });
 
 test("Complete pressed twice saves one sale and keeps its change on screen", async () => {
-    const { services, database } = await launchSlowRegister();
+    const { services, database } = await launchPausableRegister();
     await tapTiles("Postcard");
     await pressControl("¥1,000");
 
@@ -63,7 +63,7 @@ test("Complete pressed twice saves one sale and keeps its change on screen", asy
 });
 
 test("a tile tap queued after Complete starts the next cart", async () => {
-    const { services, database } = await launchSlowRegister();
+    const { services, database } = await launchPausableRegister();
     await tapTiles("Vol.3");
     await pressControl("Exact");
 
@@ -74,7 +74,7 @@ test("a tile tap queued after Complete starts the next cart", async () => {
 });
 
 test("Complete queued after a tile tap refuses the total that was never displayed", async () => {
-    const { services, database } = await launchSlowRegister();
+    const { services, database } = await launchPausableRegister();
     await tapTiles("Vol.3");
     await pressControl("Exact");
 

@@ -14,25 +14,25 @@ describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expec
         await fillCart(database, { product: book, payment: createCashPayment(2000) });
         await renderApp(services);
         services.sqlite.failOnce(isTarget, sqliteMessage);
-        return { services, database, initialTables: await dumpTables(database) };
+        return { services, database, originalTables: await dumpTables(database) };
     };
 
     const isCartUpdate = sql => sql.startsWith("UPDATE app_state");
     const isCommit = sql => sql === "COMMIT";
 
     test.each([
-        { actionName: "tile tap", isTarget: isCartUpdate, action: () => tapTiles("Postcard") },
-        { actionName: "Complete", isTarget: isCommit, action: () => pressControl("Complete") },
-    ])("a failed $actionName is reported and changes nothing", async ({ isTarget, action }) => {
-        const { services, database, initialTables } = await launchWithFault(isTarget);
+        { actionName: "tile tap", isTarget: isCartUpdate, runAction: () => tapTiles("Postcard") },
+        { actionName: "Complete", isTarget: isCommit, runAction: () => pressControl("Complete") },
+    ])("a failed $actionName is reported and changes nothing", async ({ isTarget, runAction }) => {
+        const { services, database, originalTables } = await launchWithFault(isTarget);
 
-        await action();
+        await runAction();
 
         expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
         expect(services.soundPlayer.playSound.mock.calls).toEqual([["error"]]);
         expect(getCartSummary()).toHaveAccessibleName("Cart, 1 item, Vol.3 × 1");
         expect(getChangeField()).toHaveAccessibleName("Change ¥1,500");
-        expect(await dumpTables(database)).toEqual(initialTables);
+        expect(await dumpTables(database)).toEqual(originalTables);
     });
 
     test("the tile tap after a failed one adds one", async () => {

@@ -49,16 +49,16 @@ test("Fix sale in Sale detail returns to Register with the sale's prices and met
 test.each([
     {
         condition: "the cart is filled",
-        arrange: ({ database, book }) => fillCart(database, { product: book }),
+        arrangeCondition: ({ database, book }) => fillCart(database, { product: book }),
     },
     {
         condition: "the event is closed",
-        arrange: ({ database, event }) => closeEvent(database, event.id),
+        arrangeCondition: ({ database, event }) => closeEvent(database, event.id),
     },
-])("Sale detail offers Void but not Fix sale while $condition", async ({ arrange }) => {
+])("Sale detail offers Void but not Fix sale while $condition", async ({ arrangeCondition }) => {
     const device = await createSellingDevice();
     await createCompletedSale(device.database, { event: device.event, product: device.book });
-    await arrange(device);
+    await arrangeCondition(device);
     await renderApp(device.services);
 
     await pressControl("Sales");

@@ -13,7 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test("Sale detail shows the time, lines, total, received amount and change", async () => {
     const { services, database, event, book, postcard } = await createSellingDevice();
-    const clock = setCurrentTime("2027-08-15T13:05:00");
+    const clockSpy = setCurrentTime("2027-08-15T13:05:00");
     await createCompletedSale(database, {
         event,
         lines: [
@@ -22,7 +22,7 @@ test("Sale detail shows the time, lines, total, received amount and change", asy
         ],
         payment: createCashPayment(5000),
     });
-    clock.mockRestore();
+    clockSpy.mockRestore();
     await renderApp(services);
 
     await openSaleDetail();

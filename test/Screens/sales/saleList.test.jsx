@@ -1,5 +1,5 @@
 import { renderApp } from "../../helpers/app";
-import { pressButtons, pressControl } from "../../helpers/controls";
+import { findButton, pressControl } from "../../helpers/controls";
 import { createSellingDevice } from "../../helpers/devices";
 import { createCompletedSale, createOpenEvent } from "../../helpers/factories";
 import { listTileNames } from "../../helpers/register";
@@ -31,13 +31,22 @@ describe("with six sales", () => {
     });
 });
 
-test("the list leaves out other events' sales, and leads back to Register when empty", async () => {
-    const { services, database, event, book } = await createSellingDevice();
-    await createCompletedSale(database, { event, product: book });
-    await createOpenEvent(database, { name: "Winter Fair" });
-    await renderApp(services);
+describe("with a sale in another event only", () => {
+    beforeEach(async () => {
+        const { services, database, event, book } = await createSellingDevice();
+        await createCompletedSale(database, { event, product: book });
+        await createOpenEvent(database, { name: "Winter Fair" });
+        await renderApp(services);
+        await pressControl("Sales");
+    });
 
-    await pressButtons("Sales", "Go to Register");
+    test("the list shows its empty state", async () => {
+        expect(await findButton("Go to Register")).toBeOnTheScreen();
+    });
 
-    expect(listTileNames()).toEqual(["Vol.3", "Postcard"]);
+    test("Go to Register shows the grid", async () => {
+        await pressControl("Go to Register");
+
+        expect(listTileNames()).toEqual(["Vol.3", "Postcard"]);
+    });
 });

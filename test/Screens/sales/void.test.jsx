@@ -16,7 +16,7 @@ const createDeviceWithSale = async () => {
     return device;
 };
 
-const openVoidDialog = async () => {
+const launchVoidDialog = async () => {
     const device = await createDeviceWithSale();
     await renderApp(device.services);
     await openSaleDetail();
@@ -24,28 +24,43 @@ const openVoidDialog = async () => {
     return device;
 };
 
-test("a voided sale returns its stock and stays listed, struck through", async () => {
-    await openVoidDialog();
+test("a voided sale returns its stock", async () => {
+    await launchVoidDialog();
 
     await pressButtons("Void sale", "Back");
 
     expect(getTile("Vol.3")).toHaveAccessibleName("Vol.3, ¥500, 10 left");
+});
+
+test("a voided sale stays listed, struck through", async () => {
+    await launchVoidDialog();
+
+    await pressButtons("Void sale", "Back");
+
     expect(await listSaleRowLabels()).toEqual(["Vol.3 × 3, ¥1,500, Voided"]);
     expect(screen.getByText("Vol.3 × 3")).toHaveStyle({ textDecorationLine: "line-through" });
 });
 
-test("a voided sale shows its reason and offers no further action", async () => {
-    await openVoidDialog();
+test("a voided sale shows its reason", async () => {
+    await launchVoidDialog();
 
     await fillField("Reason", " Wrong item ");
     await pressControl("Void sale");
 
     expect(screen.getByText("Wrong item")).toBeOnTheScreen();
+});
+
+test("a voided sale offers no further action", async () => {
+    await launchVoidDialog();
+
+    await fillField("Reason", " Wrong item ");
+    await pressControl("Void sale");
+
     expect(screen.getByRole("button")).toHaveAccessibleName("Back");
 });
 
 test("Cancel leaves the sale completed", async () => {
-    const { database } = await openVoidDialog();
+    const { database } = await launchVoidDialog();
 
     await pressControl("Cancel");
 
@@ -55,7 +70,7 @@ test("Cancel leaves the sale completed", async () => {
 
 describe("Cancel with a typed reason asks first", () => {
     test("and Keep editing keeps the reason", async () => {
-        const { database } = await openVoidDialog();
+        const { database } = await launchVoidDialog();
         await fillField("Reason", "Wrong item");
 
         await pressButtons("Cancel", "Keep editing", "Void sale");
@@ -64,7 +79,7 @@ describe("Cancel with a typed reason asks first", () => {
     });
 
     test("and Discard leaves the sale completed", async () => {
-        await openVoidDialog();
+        await launchVoidDialog();
         await fillField("Reason", "Wrong item");
 
         await pressButtons("Cancel", "Discard");
@@ -74,7 +89,7 @@ describe("Cancel with a typed reason asks first", () => {
 });
 
 test("a reason of 201 characters gets a message and voids nothing", async () => {
-    const { database } = await openVoidDialog();
+    const { database } = await launchVoidDialog();
 
     await fillField("Reason", "あ".repeat(201));
     await pressControl("Void sale");
@@ -99,7 +114,7 @@ test("a closed event allows a void after a warning", async () => {
 
 describe.each(WRITE_FAILURES)("on “$sqliteMessage”", ({ sqliteMessage, expectedMessage }) => {
     const failVoid = async () => {
-        const device = await openVoidDialog();
+        const device = await launchVoidDialog();
         await fillField("Reason", "Wrong item");
         failNextStatement(device.services, "UPDATE sales", sqliteMessage);
         await pressControl("Void sale");

@@ -122,17 +122,26 @@ test("an invalid number gets a message", async () => {
     expect(await findAlert("Enter a whole number from 0 to 99,999.")).toBeOnTheScreen();
 });
 
-test("a failed save stores nothing and keeps the edited numbers for the next one", async () => {
-    const { services, database } = await createSourceEvents();
-    await launchCarryOver({ services, database });
-    await fillField("Postcard", "５０");
-    const tablesBefore = await dumpTables(database);
-    failNextStatement(services, "COMMIT");
+describe("a failed save", () => {
+    let services, database, originalTables;
 
-    await pressControl("Save as brought");
-    expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(await dumpTables(database)).toEqual(tablesBefore);
+    beforeEach(async () => {
+        ({ services, database } = await createSourceEvents());
+        await launchCarryOver({ services, database });
+        await fillField("Postcard", "５０");
+        originalTables = await dumpTables(database);
+        failNextStatement(services, "COMMIT");
+        await pressControl("Save as brought");
+    });
 
-    await pressControl("Save as brought");
-    expect(await findButton("Postcard")).toHaveAccessibleName(/Brought 50,/);
+    test("shows a message and changes nothing", async () => {
+        expect(await findAlert(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
+        expect(await dumpTables(database)).toEqual(originalTables);
+    });
+
+    test("keeps the input for the next attempt", async () => {
+        await pressControl("Save as brought");
+
+        expect(await findButton("Postcard")).toHaveAccessibleName(/Brought 50,/);
+    });
 });

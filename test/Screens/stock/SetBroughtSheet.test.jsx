@@ -48,13 +48,21 @@ describe("one product", () => {
         );
     });
 
-    test("the stored count is shown, and Save waits for a key", async () => {
+    test("the stored count is shown", async () => {
         const { services, database } = await createTestDevice();
         await createStockedEvent({ database, broughtCount: 7 });
 
         await launchSetBrought(services);
 
         expect(screen.getByRole("status")).toHaveAccessibleName("Brought 7");
+    });
+
+    test("Save is disabled before the first key", async () => {
+        const { services, database } = await createTestDevice();
+        await createStockedEvent({ database, broughtCount: 7 });
+
+        await launchSetBrought(services);
+
         expect(getButton("Save")).toBeDisabled();
     });
 
@@ -97,14 +105,22 @@ describe("Save and next", () => {
         expect(await findButton("Postcard")).toHaveAccessibleName(/Brought 5,/);
     });
 
-    test("Skip stores nothing, and the last product has no next", async () => {
+    test("Skip shows the next product and stores nothing", async () => {
         const { database } = await launchFirstProduct();
 
         await pressControl("Skip");
 
         expect(await listRowNames()).toEqual(["Postcard"]);
-        expect(queryButton("Save and next")).not.toBeOnTheScreen();
         expect(await listMovements(database)).toEqual([]);
+    });
+
+    test("it is not offered for the last product", async () => {
+        await launchFirstProduct();
+
+        await pressControl("Skip");
+
+        await waitForPostcard();
+        expect(queryButton("Save and next")).not.toBeOnTheScreen();
     });
 
     test("a double tap stores one movement", async () => {
