@@ -1,6 +1,6 @@
 import { matchMutation, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { listAutomaticBackups, saveAutomaticBackup } from "../Workflows/backup";
+import { listAutomaticBackups, writeAndPruneAutomaticBackups } from "../Workflows/backup";
 import { WRITE_KEY } from "./mutations";
 import { useReportError } from "./useFeedback";
 import { useServices } from "./useServices";
@@ -30,7 +30,7 @@ export const useSaveAutomaticBackup = () => {
     const reportError = useReportError();
     return useMutation({
         ...useBackupWriterOptions(),
-        mutationFn: trigger => saveAutomaticBackup(services, { trigger }),
+        mutationFn: trigger => writeAndPruneAutomaticBackups(services, { trigger }),
         // The message of the cause would say that nothing was saved, but the triggering write was.
         onError: () => reportError({ code: "AUTOMATIC_BACKUP_FAILED" }),
     }).mutate;

@@ -90,7 +90,7 @@ export const pruneAutomaticBackups = async services => {
     }
 };
 
-export const saveAutomaticBackup = async (services, parameters) => {
+export const writeAndPruneAutomaticBackups = async (services, parameters) => {
     await writeAutomaticBackup(services, parameters);
     await pruneAutomaticBackups(services);
 };

@@ -3,7 +3,7 @@ import {
     createBackupText,
     exportBackup,
     listAutomaticBackups,
-    saveAutomaticBackup,
+    writeAndPruneAutomaticBackups,
 } from "../../src/Workflows/backup";
 import { setCurrentTime } from "../helpers/clock";
 import { createCompletedSale, createStockedEvent, fillCart } from "../helpers/factories";
@@ -13,7 +13,7 @@ let services, database, fileSystem, event, product;
 
 const listPaths = () => [...fileSystem.files.keys()];
 
-const saveBackup = () => saveAutomaticBackup(services, { trigger: "eventClosed" });
+const saveBackup = () => writeAndPruneAutomaticBackups(services, { trigger: "eventClosed" });
 
 beforeEach(async () => {
     setCurrentTime("2027-08-15T16:30+09:00");

@@ -4,7 +4,7 @@ import sortBy from "lodash/sortBy";
 import { getRecordCounts, getSnapshot } from "../../src/Api/backup";
 import { getReport } from "../../src/Api/reports";
 import { listStockLevels } from "../../src/Api/stock";
-import { listAutomaticBackups, saveAutomaticBackup } from "../../src/Workflows/backup";
+import { listAutomaticBackups, writeAndPruneAutomaticBackups } from "../../src/Workflows/backup";
 import { parseBackupText, readBackup, restoreBackup } from "../../src/Workflows/restore";
 import expectedFigures from "../fixtures/backup-v1.expected.json";
 import fixture from "../fixtures/backup-v1.json";
@@ -164,7 +164,7 @@ describe("with ten automatic backups", () => {
 
     beforeEach(async () => {
         for (let index = 0; index < 10; index++) {
-            await saveAutomaticBackup(services, { trigger: "eventClosed" });
+            await writeAndPruneAutomaticBackups(services, { trigger: "eventClosed" });
         }
     });
 

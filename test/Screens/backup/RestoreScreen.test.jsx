@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { getRecordCounts } from "../../../src/Api/backup";
-import { createBackupText, saveAutomaticBackup } from "../../../src/Workflows/backup";
+import { createBackupText, writeAndPruneAutomaticBackups } from "../../../src/Workflows/backup";
 import fixture from "../../fixtures/backup-v1.json";
 import { flushUpdates, renderApp } from "../../helpers/app";
 import {
@@ -149,7 +149,7 @@ describe("after confirmation", () => {
     });
 
     test("an automatic backup restores", async () => {
-        await saveAutomaticBackup({ ...services, database }, { trigger: "eventClosed" });
+        await writeAndPruneAutomaticBackups({ ...services, database }, { trigger: "eventClosed" });
         await createCompletedSale(database, { event, product });
         await renderApp(services);
         await openRestore();

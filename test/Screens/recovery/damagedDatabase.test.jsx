@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "n
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
-import { listAutomaticBackups, saveAutomaticBackup } from "../../../src/Workflows/backup";
+import { listAutomaticBackups, writeAndPruneAutomaticBackups } from "../../../src/Workflows/backup";
 import { createFakeSqlite } from "../../fakes/sqlite";
 import { renderApp } from "../../helpers/app";
 import { findAlert, findHeading, pressControl } from "../../helpers/controls";
@@ -43,7 +43,7 @@ beforeEach(async () => {
     ({ services, database } = await createTestDevice({ sqlite }));
     const { event, product } = await createStockedEvent({ database });
     await createCompletedSale(database, { event, product, quantity: 2 });
-    await saveAutomaticBackup({ ...services, database }, { trigger: "eventClosed" });
+    await writeAndPruneAutomaticBackups({ ...services, database }, { trigger: "eventClosed" });
 });
 
 afterEach(() => rmSync(directory, { recursive: true }));
