@@ -40,3 +40,12 @@ input,
 textarea {
     outline: none;
 }
+
+/*
+ * On a phone a covered stack screen keeps its layout. React Navigation's web stack removes it, and
+ * a virtualised list whose rows then measure 0 mounts all of them and loses its scroll offset.
+ */
+[aria-hidden="true"][style*="display: none"] {
+    display: flex !important;
+    content-visibility: hidden;
+}
