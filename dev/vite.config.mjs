@@ -1,7 +1,7 @@
 import { defineConfig } from "vite";
+import { createBabelPlugin } from "./plugins/babel.mjs";
 import { createPdfPlugin } from "./plugins/pdf.mjs";
 import { createPreviewUrlsPlugin } from "./plugins/previewUrls.mjs";
-import { createWorkletsPlugin } from "./plugins/worklets.mjs";
 
 // React Native libraries publish their browser code as .web.js, and leave JSX in .js files.
 const extensions = [".web.js", ".mjs", ".js", ".jsx", ".json"];
@@ -9,7 +9,7 @@ const moduleTypes = { ".js": "jsx" };
 
 export default defineConfig(({ mode }) => ({
     root: import.meta.dirname,
-    plugins: [createWorkletsPlugin(), createPdfPlugin(), createPreviewUrlsPlugin()],
+    plugins: [createBabelPlugin(), createPdfPlugin(), createPreviewUrlsPlugin()],
     define: { __DEV__: mode === "development", global: "globalThis" },
     resolve: { alias: { "react-native": "react-native-web" }, extensions },
     optimizeDeps: {
@@ -18,7 +18,7 @@ export default defineConfig(({ mode }) => ({
         rolldownOptions: {
             moduleTypes,
             resolve: { extensions },
-            plugins: [createWorkletsPlugin()],
+            plugins: [createBabelPlugin()],
         },
     },
     worker: {

@@ -1,25 +1,20 @@
 import { useState } from "react";
-import { StatusBar, useColorScheme } from "react-native";
+import { StatusBar } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import DisplayProvider from "./Components/DisplayProvider";
 import ToastHost from "./Components/ToastHost";
 import "./Config/i18n";
-import { PALETTES } from "./Config/theme";
-import { PaletteContext } from "./Hooks/useTheme";
 import Launcher from "./Routes/Launcher";
 
 /** `services` holds everything that touches the device; docs/architecture.md lists it. */
 const App = ({ services }) => {
-    const palette = useColorScheme() === "dark" ? PALETTES.dark : PALETTES.light;
     // A new key starts the app again, with a new connection and an empty query cache.
     const [launchCount, setLaunchCount] = useState(1);
     return (
         <GestureHandlerRootView>
-            <SafeAreaProvider
-                initialMetrics={initialWindowMetrics}
-                style={{ backgroundColor: palette.background }}
-            >
-                <PaletteContext value={palette}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <DisplayProvider>
                     <StatusBar barStyle="light-content" />
                     <Launcher
                         key={launchCount}
@@ -27,7 +22,7 @@ const App = ({ services }) => {
                         onRelaunch={() => setLaunchCount(launchCount + 1)}
                     />
                     <ToastHost />
-                </PaletteContext>
+                </DisplayProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>
     );

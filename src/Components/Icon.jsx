@@ -1,5 +1,4 @@
 import MaterialDesignIcons from "@react-native-vector-icons/material-design-icons/static";
-import { memo } from "react";
 import { useColors } from "../Hooks/useTheme";
 
 /** A decorative icon: the control around it carries the label. `color` is a palette key. */
@@ -8,4 +7,4 @@ const Icon = ({ name, size = 20, color = "onSurfaceVariant" }) => {
     return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
 };
 
-export default memo(Icon);
+export default Icon;

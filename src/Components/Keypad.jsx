@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { RADII, SIZES } from "../Config/theme";
 import { useLayout } from "../Hooks/useLayout";
@@ -51,7 +50,7 @@ const Keypad = ({ isDisabled, onPressKey }) => {
     );
 };
 
-export default memo(Keypad);
+export default Keypad;
 
 const useStyles = createThemedStyles(colors => ({
     keypad: { gap: SIZES.keyGap },

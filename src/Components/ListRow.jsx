@@ -22,7 +22,7 @@ const ListRow = ({
     lineLimit,
     value,
     onPress,
-    trailing = onPress && <Icon name="chevron-right" />,
+    trailing,
     ...touchProps
 }) => {
     const content = (
@@ -36,7 +36,7 @@ const ListRow = ({
                 {details}
             </View>
             {value && <Typography weight="semiBold">{value}</Typography>}
-            {trailing}
+            {trailing ?? (onPress && <Icon name="chevron-right" />)}
         </>
     );
     const style = [layout.wideRow, styles.row];

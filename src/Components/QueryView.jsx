@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocalizer } from "../Hooks/useLocalizer";
 import EmptyState from "./EmptyState";
@@ -12,7 +12,9 @@ import LoadingIndicator from "./LoadingIndicator";
  */
 const QueryView = ({ query, isInline = false, children }) => {
     const { t } = useLocalizer();
-    const contentRef = useRef(null);
+    const { isSuccess, data } = query;
+    const content = useMemo(() => isSuccess && children(data), [isSuccess, children, data]);
+    const lastContentRef = useRef(null);
 
     if (query.isError) {
         return (
@@ -27,8 +29,8 @@ const QueryView = ({ query, isInline = false, children }) => {
             />
         );
     }
-    if (query.isSuccess) {
-        contentRef.current = children(query.data);
+    if (isSuccess) {
+        lastContentRef.current = content;
     }
     return (
         <View style={!isInline && layout.fill}>
@@ -37,9 +39,9 @@ const QueryView = ({ query, isInline = false, children }) => {
                 collapsable={false}
                 style={[isInline ? layout.stack : layout.fill, query.isPending && styles.hidden]}
             >
-                {contentRef.current}
+                {lastContentRef.current}
             </View>
-            {query.isPending && query.isFetching && <LoadingIndicator />}
+            {query.isLoading && <LoadingIndicator />}
         </View>
     );
 };

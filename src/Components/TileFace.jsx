@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { SPACING, TEXT_VARIANTS } from "../Config/theme";
 import { layout } from "./layoutStyles";
@@ -69,7 +68,7 @@ const TileFace = ({
     );
 };
 
-export default memo(TileFace);
+export default TileFace;
 
 const styles = StyleSheet.create({
     nameArea: { flex: 1, justifyContent: "flex-end", padding: SPACING.sm, overflow: "hidden" },

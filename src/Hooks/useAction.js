@@ -22,15 +22,12 @@ export const useAction = ({ fallbackErrorCode, ...options }) => {
             return false;
         }
         isRunningRef.current = true;
-        let result;
-        try {
-            result = await mutateAsync(parameters);
-        } catch {
+        const [{ status, value }] = await Promise.allSettled([mutateAsync(parameters)]);
+        isRunningRef.current = false;
+        if (status === "rejected") {
             return false;
-        } finally {
-            isRunningRef.current = false;
         }
-        onSuccess(result);
+        onSuccess(value);
         return true;
     };
 

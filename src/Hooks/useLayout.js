@@ -1,11 +1,8 @@
-import { useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createContext, useContext } from "react";
 import { BREAKPOINTS, MAX_FONT_SCALE, SIZES, SPACING } from "../Config/theme";
 
 /** Returns the size of the safe area and its size classes. `isFlat` is a phone in landscape. */
-export const useLayout = () => {
-    const windowSize = useWindowDimensions();
-    const insets = useSafeAreaInsets();
+export const calculateLayout = (windowSize, insets) => {
     const width = windowSize.width - insets.left - insets.right;
     const height = windowSize.height - insets.top - insets.bottom;
     const fontScale = Math.min(windowSize.fontScale, MAX_FONT_SCALE);
@@ -20,3 +17,8 @@ export const useLayout = () => {
         isFlat: height < BREAKPOINTS.flatHeight && width > height,
     };
 };
+
+export const LayoutContext = createContext(null);
+
+/** Returns calculateLayout of the current window. */
+export const useLayout = () => useContext(LayoutContext);

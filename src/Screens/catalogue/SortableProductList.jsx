@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
@@ -8,8 +9,12 @@ import { useLocalizer } from "../../Hooks/useLocalizer";
 import SortableProductRow from "./SortableProductRow";
 import { useProductMoves } from "./useProductMoves";
 
+const FIRST_ROW_COUNT = 11;
+
 const SortableProductList = ({ products }) => {
     const { t } = useLocalizer();
+    // The grid mounts every row, so the rows below the first screen follow after the first paint.
+    const mountedProducts = useDeferredValue(products, products.slice(0, FIRST_ROW_COUNT));
     const scrollViewRef = useAnimatedRef();
     const { moveProduct, failureCount } = useProductMoves(products);
 
@@ -22,7 +27,7 @@ const SortableProductList = ({ products }) => {
             <Sortable.Grid
                 // The grid keeps its own order, so a failed save remounts it with the stored one.
                 key={failureCount}
-                data={products}
+                data={mountedProducts}
                 rowGap={6}
                 customHandle
                 dragActivationDelay={0}

@@ -35,7 +35,11 @@ const EventsScreen = ({ navigation, route }) => {
         if (openEvent === null) {
             openAction.run({ eventId: event.id }, showRegister);
         } else {
-            setOverlay({ name: event.id === openEvent.id ? "close" : "switch", event });
+            setOverlay({
+                name: event.id === openEvent.id ? "close" : "switch",
+                event,
+                closingEvent: openEvent,
+            });
         }
     };
 
@@ -85,7 +89,11 @@ const EventsScreen = ({ navigation, route }) => {
             )}
             {overlay?.name === "close" && <CloseEventDialog {...overlayProps} />}
             {overlay?.name === "switch" && (
-                <SwitchEventDialog {...overlayProps} onOpened={showRegister} />
+                <SwitchEventDialog
+                    {...overlayProps}
+                    closingEvent={overlay.closingEvent}
+                    onOpened={showRegister}
+                />
             )}
             {overlay?.name === "delete" && <DeleteEventDialog {...overlayProps} />}
         </Screen>

@@ -1,15 +1,13 @@
-import { useState } from "react";
 import CartDiscardNotice from "../../Components/CartDiscardNotice";
 import Dialog from "../../Components/Dialog";
 import { useOpenEvent } from "../../Hooks/mutations";
 import { useSaveAutomaticBackup } from "../../Hooks/useAutomaticBackups";
 import { useLocalizer } from "../../Hooks/useLocalizer";
-import { useEventStore } from "../../Stores/eventStore";
 
-/** Asks to close the open event in order to open `event`. */
-const SwitchEventDialog = ({ event, onOpened, onClose }) => {
+/** Asks to close `closingEvent` in order to open `event`. */
+const SwitchEventDialog = ({ event, closingEvent, onOpened, onClose }) => {
     const { t } = useLocalizer();
-    const [closingEvent] = useState(useEventStore.getState().openEvent);
+
     const openEvent = useOpenEvent();
     const saveAutomaticBackup = useSaveAutomaticBackup();
 

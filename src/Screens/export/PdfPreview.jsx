@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import BarChart from "../../Components/BarChart";
 import Card from "../../Components/Card";
+import Deferred from "../../Components/Deferred";
 import { layout } from "../../Components/layoutStyles";
 import Note from "../../Components/Note";
 import Table from "../../Components/Table";
@@ -31,20 +32,22 @@ const PdfPreview = ({ report }) => {
                     </View>
                 ))}
             </View>
-            {sections.map(section => (
-                <View key={section.title} style={layout.tightStack}>
-                    <Typography role="heading" weight="semiBold">
-                        {section.title}
-                    </Typography>
-                    {section.bars && (
-                        <BarChart
-                            bars={section.bars}
-                            selectedLabel={section.bars.find(bar => bar.isPeak).label}
-                        />
-                    )}
-                    <Table section={section} />
-                </View>
-            ))}
+            <Deferred>
+                {sections.map(section => (
+                    <View key={section.title} style={layout.tightStack}>
+                        <Typography role="heading" weight="semiBold">
+                            {section.title}
+                        </Typography>
+                        {section.bars && (
+                            <BarChart
+                                bars={section.bars}
+                                selectedLabel={section.bars.find(bar => bar.isPeak).label}
+                            />
+                        )}
+                        <Table section={section} />
+                    </View>
+                ))}
+            </Deferred>
         </Card>
     );
 };

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import Button from "../../Components/Button";
 import CloseEventDialog from "../../Components/CloseEventDialog";
@@ -25,7 +25,7 @@ const CloseEventButton = ({ event }) => {
     );
 };
 
-export default memo(CloseEventButton);
+export default CloseEventButton;
 
 const styles = StyleSheet.create({
     button: { alignSelf: "center", marginTop: SPACING.md },

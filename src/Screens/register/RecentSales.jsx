@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "../../Components/Button";
 import { layout } from "../../Components/layoutStyles";
@@ -50,7 +49,7 @@ const RecentSales = ({ event }) => {
     );
 };
 
-export default memo(RecentSales);
+export default RecentSales;
 
 const styles = StyleSheet.create({
     section: { paddingHorizontal: CELL_PADDING },

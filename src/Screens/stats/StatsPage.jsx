@@ -1,4 +1,5 @@
 import Card from "../../Components/Card";
+import Deferred from "../../Components/Deferred";
 import NoEventSalesState from "../../Components/NoEventSalesState";
 import QueryView from "../../Components/QueryView";
 import ScopeControl from "../../Components/ScopeControl";
@@ -22,13 +23,15 @@ const StatsPage = ({ eventId, scope, onChangeScope }) => {
             <SummaryCard figures={buildSummaryFigures(report, localizer)} />
             {report.eventSummaries.length > 0 && <EventComparisonCard report={report} />}
             {report.hours.length > 0 && <HourChartCard key={report.event?.id} report={report} />}
-            {report.items.length > 0 && <ItemChartCard items={report.items} />}
-            {report.items.length > 0 && <ItemTableCard report={report} />}
-            {buildOptionalSections(report, localizer).map(section => (
-                <Card key={section.title} title={section.title}>
-                    <Table section={section} />
-                </Card>
-            ))}
+            <Deferred>
+                {report.items.length > 0 && <ItemChartCard items={report.items} />}
+                {report.items.length > 0 && <ItemTableCard report={report} />}
+                {buildOptionalSections(report, localizer).map(section => (
+                    <Card key={section.title} title={section.title}>
+                        <Table section={section} />
+                    </Card>
+                ))}
+            </Deferred>
         </>
     );
 

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useAnnouncement } from "../../../Hooks/useAnnouncement";
 import { useCompleteSale } from "../../../Hooks/useCartWrites";
 import { useLocalizer } from "../../../Hooks/useLocalizer";
@@ -15,7 +15,7 @@ const Cart = ({ eventId, stockLevels, paneWidth }) => {
     const completeSale = useCompleteSale();
     const [isExpanded, setIsExpanded] = useState(false);
     const [isConfirmingShortage, setIsConfirmingShortage] = useState(false);
-    const expand = useCallback(() => setIsExpanded(true), []);
+    const expand = () => setIsExpanded(true);
     const { total, startAtExact, changeAmount, shortages, isEmpty } = checkout;
     useAnnouncement(
         changeAmount > 0 && t("register.changeDue", { amount: formatAmount(changeAmount) }),

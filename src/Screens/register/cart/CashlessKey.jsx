@@ -1,4 +1,3 @@
-import { memo } from "react";
 import Button from "../../../Components/Button";
 import { layout } from "../../../Components/layoutStyles";
 import { CASHLESS_PAYMENT } from "../../../Domain/payment";
@@ -23,4 +22,4 @@ const CashlessKey = ({ isSelected, isDisabled }) => {
     );
 };
 
-export default memo(CashlessKey);
+export default CashlessKey;

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import Button from "../../../Components/Button";
 import { EXACT_PAYMENT } from "../../../Domain/payment";
@@ -41,4 +40,4 @@ const QuickAmountKeys = ({ isDisabled, isExact }) => {
     );
 };
 
-export default memo(QuickAmountKeys);
+export default QuickAmountKeys;

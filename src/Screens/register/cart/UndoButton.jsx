@@ -1,4 +1,3 @@
-import { memo } from "react";
 import IconButton from "../../../Components/IconButton";
 import { useLocalizer } from "../../../Hooks/useLocalizer";
 import { useCartActions } from "../useCartActions";
@@ -18,4 +17,4 @@ const UndoButton = ({ isDisabled }) => {
     );
 };
 
-export default memo(UndoButton);
+export default UndoButton;

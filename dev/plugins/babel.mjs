@@ -4,9 +4,9 @@ const APP_MODULE_PATTERN = /^(?!.*\/node_modules\/).*\/src\/.*\.jsx?$/;
 const LIBRARY_MODULE_PATTERN =
     /node_modules\/react-native-(reanimated|worklets|gesture-handler|sortables)\/.*\.js$/;
 
-/** Compiles worklets with the Babel plugin that Metro uses for the phone. */
-export const createWorkletsPlugin = () => ({
-    name: "worklets",
+/** Runs the Babel plugins that Metro runs for the phone. React Compiler skips node_modules. */
+export const createBabelPlugin = () => ({
+    name: "babel",
     enforce: "pre",
     transform: {
         filter: { id: [APP_MODULE_PATTERN, LIBRARY_MODULE_PATTERN] },
@@ -17,7 +17,10 @@ export const createWorkletsPlugin = () => ({
                 configFile: false,
                 sourceMaps: true,
                 parserOpts: { plugins: ["jsx"] },
-                plugins: [["react-native-worklets/plugin", { omitNativeOnlyData: true }]],
+                plugins: [
+                    "babel-plugin-react-compiler",
+                    ["react-native-worklets/plugin", { omitNativeOnlyData: true }],
+                ],
             });
             return { code, map };
         },
