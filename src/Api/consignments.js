@@ -1,6 +1,6 @@
 import { consignmentSchema } from "../Domain/consignments";
 import { validateInput } from "../Domain/validation";
-import { assertSingleProduct } from "./products";
+import { assertSingleProducts } from "./products";
 
 /** Returns the consignor names of all events, the most recently used first. */
 export const listConsignorNames = async database => {
@@ -15,7 +15,7 @@ export const listConsignorNames = async database => {
 export const setConsignment = (database, { eventId, productId, ...input }) =>
     database.runExclusive(async executor => {
         const { consignorName } = validateInput(consignmentSchema, input);
-        await assertSingleProduct(executor, productId);
+        await assertSingleProducts(executor, [productId]);
         await executor.executeSql(
             `INSERT OR REPLACE INTO consignments (event_id, product_id, consignor_name)
             VALUES (?, ?, ?)`,

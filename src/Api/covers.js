@@ -1,7 +1,7 @@
 import { v4 as createUuid } from "uuid";
-import { MAX_COVER_BYTES, MAX_TOTAL_COVER_BYTES } from "../Config/limits";
+import { MAX_TOTAL_COVER_BYTES } from "../Config/limits";
 import { DomainError } from "../Domain/DomainError";
-import { isCoverDataUri } from "../Domain/products";
+import { assertCoverDataUri } from "../Domain/products";
 import { getRecord, insertRecords } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 
@@ -14,12 +14,7 @@ export const replaceCover = async (transaction, { productId, dataUri }) => {
     if (dataUri === null) {
         return;
     }
-    if (!isCoverDataUri(dataUri)) {
-        throw new DomainError(
-            "IMAGE_UNUSABLE",
-            `replaceCover: dataUri has ${dataUri.length} bytes, expected an image of at most ${MAX_COVER_BYTES}`,
-        );
-    }
+    assertCoverDataUri(dataUri);
     const [{ storedBytes }] = await transaction.executeSql(
         "SELECT IFNULL(SUM(LENGTH(data_uri)), 0) AS storedBytes FROM covers",
     );

@@ -1,4 +1,5 @@
 import chunk from "lodash/chunk";
+import difference from "lodash/difference";
 import { v4 as createUuid } from "uuid";
 import { groupBy } from "../Domain/collections";
 import { DomainError } from "../Domain/DomainError";
@@ -52,13 +53,18 @@ export const getProductUsage = async (executor, productId) => ({
     containingSets: await listContainingSets(executor, productId),
 });
 
-/** Throws when the product is a set, which has no stock of its own. */
-export const assertSingleProduct = async (executor, productId) => {
-    const { kind } = await getProduct(executor, productId);
-    if (kind !== "single") {
+/** Throws unless each of `productIds` is a single product: a set has no stock of its own. */
+export const assertSingleProducts = async (executor, productIds) => {
+    const rows = await executor.executeSql("SELECT id FROM products WHERE kind = 'single'");
+    const [otherId] = difference(
+        productIds,
+        rows.map(row => row.id),
+    );
+    if (otherId !== undefined) {
+        const { kind } = await getProduct(executor, otherId);
         throw new DomainError(
             "SET_HAS_NO_STOCK",
-            `assertSingleProduct: product ${productId} has kind "${kind}", expected "single"`,
+            `assertSingleProducts: product ${otherId} has kind "${kind}", expected "single"`,
         );
     }
 };

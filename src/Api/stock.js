@@ -2,7 +2,7 @@ import { v4 as createUuid } from "uuid";
 import { buildStockLevels } from "../Domain/stockLevels";
 import { additionSchema, adjustmentSchema, stockQuantitySchema } from "../Domain/stockMovements";
 import { validateInput } from "../Domain/validation";
-import { assertSingleProduct, readProducts } from "./products";
+import { assertSingleProducts, readProducts } from "./products";
 import { insertRecords, listRecords, selectRecords } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 import { listMovementTotals, listSaleTotals } from "./totals";
@@ -35,21 +35,31 @@ export const listCarryOverSources = (database, eventId) =>
         [eventId],
     );
 
-const insertMovement = async (transaction, movement) => {
-    await assertSingleProduct(transaction, movement.productId);
-    await insertRecords(transaction, RECORD_TYPES.stockMovements, [
-        { id: createUuid(), note: null, at: Date.now(), ...movement },
-    ]);
+const insertMovements = async (transaction, movements) => {
+    await assertSingleProducts(
+        transaction,
+        movements.map(movement => movement.productId),
+    );
+    await insertRecords(
+        transaction,
+        RECORD_TYPES.stockMovements,
+        movements.map(movement => ({ id: createUuid(), note: null, at: Date.now(), ...movement })),
+    );
 };
 
 /** Sets brought for several `{ productId, quantity }` entries in one transaction. */
 export const setBroughtCounts = (database, { eventId, entries }) =>
-    database.runTransaction(async transaction => {
-        for (const { productId, ...input } of entries) {
-            const { quantity } = validateInput(stockQuantitySchema, input);
-            await insertMovement(transaction, { eventId, productId, kind: "brought", quantity });
-        }
-    });
+    database.runTransaction(transaction =>
+        insertMovements(
+            transaction,
+            entries.map(({ productId, ...input }) => ({
+                ...validateInput(stockQuantitySchema, input),
+                eventId,
+                productId,
+                kind: "brought",
+            })),
+        ),
+    );
 
 export const setBroughtCount = (database, { eventId, ...entry }) =>
     setBroughtCounts(database, { eventId, entries: [entry] });
@@ -57,18 +67,22 @@ export const setBroughtCount = (database, { eventId, ...entry }) =>
 export const addStock = (database, { eventId, productId, ...input }) =>
     database.runTransaction(transaction => {
         const { quantity, note } = validateInput(additionSchema, input);
-        return insertMovement(transaction, { eventId, productId, kind: "added", quantity, note });
+        return insertMovements(transaction, [
+            { eventId, productId, kind: "added", quantity, note },
+        ]);
     });
 
 export const insertAdjustment = (transaction, { eventId, productId, ...input }) => {
     const { sign, quantity, note } = validateInput(adjustmentSchema, input);
-    return insertMovement(transaction, {
-        eventId,
-        productId,
-        kind: "adjust",
-        quantity: sign * quantity,
-        note,
-    });
+    return insertMovements(transaction, [
+        {
+            eventId,
+            productId,
+            kind: "adjust",
+            quantity: sign * quantity,
+            note,
+        },
+    ]);
 };
 
 /** Changes the remaining count by `sign` × `quantity`, with the reason in `note`. */

@@ -1,22 +1,23 @@
+import unionBy from "lodash/unionBy";
 import { buildStockLevels } from "../Domain/stockLevels";
 import { stockQuantitySchema, stockEntriesSchema } from "../Domain/stockMovements";
 import { validateInput } from "../Domain/validation";
-import { assertSingleProduct } from "./products";
-import { insertRecords } from "./records";
+import { assertSingleProducts } from "./products";
+import { insertRecords, listRecords } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 import { insertAdjustment, readStockTotals } from "./stock";
 
-const replaceStockCount = async (transaction, { eventId, productId, quantity }) => {
-    await assertSingleProduct(transaction, productId);
-    await transaction.executeSql("DELETE FROM stock_counts WHERE event_id = ? AND product_id = ?", [
-        eventId,
-        productId,
-    ]);
-    if (quantity !== null) {
-        await insertRecords(transaction, RECORD_TYPES.stockCounts, [
-            { eventId, productId, quantity },
-        ]);
-    }
+const replaceStockCounts = async (transaction, { eventId, entries }) => {
+    await assertSingleProducts(
+        transaction,
+        entries.map(entry => entry.productId),
+    );
+    const storedCounts = await listRecords(transaction, RECORD_TYPES.stockCounts, { eventId });
+    const records = unionBy(entries, storedCounts, entry => entry.productId)
+        .filter(entry => entry.quantity !== null)
+        .map(entry => ({ ...entry, eventId }));
+    await transaction.executeSql("DELETE FROM stock_counts WHERE event_id = ?", [eventId]);
+    await insertRecords(transaction, RECORD_TYPES.stockCounts, records);
 };
 
 /**
@@ -24,17 +25,15 @@ const replaceStockCount = async (transaction, { eventId, productId, quantity }) 
  * their counts, and no stock changes.
  */
 export const saveStockCounts = (database, { eventId, ...input }) =>
-    database.runTransaction(async transaction => {
-        for (const entry of validateInput(stockEntriesSchema, input).entries) {
-            await replaceStockCount(transaction, { ...entry, eventId });
-        }
-    });
+    database.runTransaction(transaction =>
+        replaceStockCounts(transaction, { ...validateInput(stockEntriesSchema, input), eventId }),
+    );
 
 /** Stores the counted `quantity` and adjusts the remaining count to it, with `note` as the reason. */
 export const adjustStockToCount = (database, { eventId, productId, note, ...input }) =>
     database.runTransaction(async transaction => {
         const { quantity } = validateInput(stockQuantitySchema, input);
-        await replaceStockCount(transaction, { eventId, productId, quantity });
+        await replaceStockCounts(transaction, { eventId, entries: [{ productId, quantity }] });
         const stockLevels = buildStockLevels(await readStockTotals(transaction, eventId));
         const { remainingCount } = stockLevels.find(level => level.product.id === productId);
         const difference = quantity - remainingCount;

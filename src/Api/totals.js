@@ -28,7 +28,12 @@ export const listMovementTotals = (executor, { eventId = null, productId = null 
  */
 export const listSaleTotals = (executor, { eventId }) => {
     const { condition, parameters } = createFilter({ eventId });
-    // CROSS JOIN makes SQLite start from the event's sales, whatever the size of the other tables.
+    // CROSS JOIN fixes the join order. One event starts from its sales, whatever the size of the
+    // other tables; all events start from the set components, which are far fewer than the sales.
+    const componentTables =
+        eventId === null
+            ? "sale_line_components AS component CROSS JOIN sale_lines AS line CROSS JOIN sales"
+            : "sales CROSS JOIN sale_lines AS line CROSS JOIN sale_line_components AS component";
     return executor.executeSql(
         `SELECT eventId, productId, SUM(unitCount) AS unitCount, SUM(freeCount) AS freeCount,
             SUM(revenue) AS revenue, SUM(inSetCount) AS inSetCount, SUM(inSetValue) AS inSetValue
@@ -41,9 +46,9 @@ export const listSaleTotals = (executor, { eventId }) => {
             UNION ALL
             SELECT event_id, component.product_id, 0, 0, 0, line.quantity * component.quantity,
                 line.quantity * component.quantity * component.unit_price * (1 - line.free)
-            FROM sales CROSS JOIN sale_lines AS line ON line.sale_id = sales.id
-                CROSS JOIN sale_line_components AS component ON component.sale_line_id = line.id
-            WHERE status = 'completed' AND ${condition}
+            FROM ${componentTables}
+            WHERE line.sale_id = sales.id AND component.sale_line_id = line.id
+                AND status = 'completed' AND ${condition}
         ) GROUP BY eventId, productId`,
         [...parameters, ...parameters],
     );

@@ -4,6 +4,7 @@ import uniq from "lodash/uniq";
 import { array, boolean, object, string } from "yup";
 import { MAX_COVER_BYTES, MAX_LENGTH, RANGES } from "../Config/limits";
 import { TAG_COLORS } from "../Config/theme";
+import { DomainError } from "./DomainError";
 import { createIntegerSchema, createOptionalTextSchema, createTextSchema } from "./validation";
 
 export const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
@@ -36,6 +37,15 @@ export const isCoverDataUri = value =>
     typeof value === "string" &&
     value.length <= MAX_COVER_BYTES &&
     IMAGE_DATA_URI_PREFIX.test(value);
+
+export const assertCoverDataUri = dataUri => {
+    if (!isCoverDataUri(dataUri)) {
+        throw new DomainError(
+            "IMAGE_UNUSABLE",
+            `assertCoverDataUri: dataUri has ${dataUri.length} bytes, expected an image of at most ${MAX_COVER_BYTES}`,
+        );
+    }
+};
 
 export const getLeastUsedColor = products => {
     const usageCounts = countBy(products, product => product.color);
