@@ -16,7 +16,7 @@ const Button = ({
     size = "large",
     isDisabled = false,
     isBusy = false,
-    fitLength,
+    maxDisplayWidth,
     style,
     ...touchProps
 }) => {
@@ -45,7 +45,7 @@ const Button = ({
                     weight="semiBold"
                     color={foreground}
                     align="center"
-                    fitLength={fitLength}
+                    maxDisplayWidth={maxDisplayWidth}
                     style={layout.shrink}
                 >
                     {label}

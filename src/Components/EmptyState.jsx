@@ -25,7 +25,7 @@ const EmptyState = ({
     children,
 }) => {
     const colors = useColors();
-    const { isShort, isFlat } = useLayout();
+    const { isShort, isLandscapePhone } = useLayout();
     const { background, foreground } = TONES[tone];
 
     const picture = illustration ? (
@@ -55,7 +55,7 @@ const EmptyState = ({
 
     // The button must be visible without scrolling, so the picture gives way first.
     const content =
-        isFlat && children ? (
+        isLandscapePhone && children ? (
             <View style={[styles.content, styles.columns]}>
                 <View style={layout.fill}>{children}</View>
                 <View style={[layout.fill, layout.stack]}>
@@ -65,7 +65,7 @@ const EmptyState = ({
             </View>
         ) : (
             <View style={styles.content}>
-                {!isFlat && !(isShort && children) && picture}
+                {!isLandscapePhone && !(isShort && children) && picture}
                 {explanation}
                 {children}
                 {button}

@@ -13,7 +13,7 @@ const KEY_ROWS = [
     ["7", "8", "9"],
     ["00", "0", "backspace"],
 ];
-const FLAT_KEY_ROWS = [
+const LANDSCAPE_KEY_ROWS = [
     ["1", "2", "3", "4", "5", "backspace"],
     ["6", "7", "8", "9", "0", "00"],
 ];
@@ -22,10 +22,10 @@ const FLAT_KEY_ROWS = [
 const Keypad = ({ isDisabled, onPressKey }) => {
     const styles = useStyles();
     const { t } = useLocalizer();
-    const { isFlat, isShort } = useLayout();
+    const { isLandscapePhone, isShort } = useLayout();
     return (
         <View style={[styles.keypad, isDisabled && styles.disabled]}>
-            {(isFlat ? FLAT_KEY_ROWS : KEY_ROWS).map(keys => (
+            {(isLandscapePhone ? LANDSCAPE_KEY_ROWS : KEY_ROWS).map(keys => (
                 <View key={keys[0]} style={styles.row}>
                     {keys.map(key => (
                         <TouchTarget

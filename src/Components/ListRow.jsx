@@ -19,7 +19,7 @@ const ListRow = ({
     title,
     description,
     details,
-    lineLimit,
+    numberOfLines,
     value,
     onPress,
     trailing,
@@ -29,10 +29,10 @@ const ListRow = ({
         <>
             {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
             <View style={layout.fill}>
-                <Typography variant="label" numberOfLines={lineLimit}>
+                <Typography variant="label" numberOfLines={numberOfLines}>
                     {title}
                 </Typography>
-                {description && <Note numberOfLines={lineLimit}>{description}</Note>}
+                {description && <Note numberOfLines={numberOfLines}>{description}</Note>}
                 {details}
             </View>
             {value && <Typography weight="semiBold">{value}</Typography>}

@@ -1,12 +1,12 @@
 import ListRow from "./ListRow";
 import ProductThumbnail from "./ProductThumbnail";
 
-/** A ListRow with the product's thumbnail and name. `lineLimit={0}` shows a long name whole. */
+/** A ListRow with the product's thumbnail and name. `numberOfLines={0}` shows a long name whole. */
 const ProductRow = ({ product, ...rowProps }) => (
     <ListRow
         leading={<ProductThumbnail product={product} />}
         title={product.name}
-        lineLimit={3}
+        numberOfLines={3}
         {...rowProps}
     />
 );

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useState } from "react";
 import { useLocalizer } from "../Hooks/useLocalizer";
 import { createThemedStyles } from "../Hooks/useTheme";
 import Icon from "./Icon";
@@ -8,23 +8,23 @@ import TextBox from "./TextBox";
 const SearchBox = ({ value, onChange, autoFocus, style }) => {
     const styles = useStyles();
     const { t } = useLocalizer();
-    const inputRef = useRef(null);
+    const [clearCount, setClearCount] = useState(0);
 
     const clearText = () => {
-        inputRef.current.clear();
+        setClearCount(clearCount + 1);
         onChange("");
     };
 
     return (
         <TextBox
-            ref={inputRef}
+            key={clearCount}
             role="searchbox"
             label={t("common.searchProducts")}
             placeholder={t("common.searchProducts")}
             enterKeyHint="search"
             autoCapitalize="none"
             autoFocus={autoFocus}
-            value={value}
+            value=""
             onChange={onChange}
             leading={<Icon name="magnify" />}
             trailing={

@@ -13,28 +13,34 @@ import SheetHeader from "./SheetHeader";
  */
 const Sheet = ({ title, headerAction, footer, onClose, children }) => {
     const insets = useSafeAreaInsets();
-    const { isFlat } = useLayout();
+    const { isLandscapePhone } = useLayout();
     const paddingBottom = Math.max(insets.bottom, SPACING.md);
     return (
         <Portal>
             <ModalLayer
                 label={title}
                 position="bottom"
-                surfaceStyle={[styles.sheet, isFlat && styles.flatSheet, { paddingBottom }]}
+                surfaceStyle={[
+                    styles.sheet,
+                    isLandscapePhone && styles.landscapeSheet,
+                    { paddingBottom },
+                ]}
                 onClose={onClose}
             >
                 <SheetHeader title={title} action={headerAction} onClose={onClose} />
-                <View style={[layout.shrink, isFlat && styles.columns]}>
+                <View style={[layout.shrink, isLandscapePhone && styles.columns]}>
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
                         alwaysBounceVertical={false}
-                        style={isFlat && layout.fill}
+                        style={isLandscapePhone && layout.fill}
                         contentContainerStyle={styles.content}
                     >
                         {children}
                     </ScrollView>
                     {footer && (
-                        <View style={[styles.footer, isFlat && styles.flatFooter]}>{footer}</View>
+                        <View style={[styles.footer, isLandscapePhone && styles.landscapeFooter]}>
+                            {footer}
+                        </View>
                     )}
                 </View>
             </ModalLayer>
@@ -50,11 +56,11 @@ const styles = StyleSheet.create({
         borderTopLeftRadius: RADII.sheet,
         borderTopRightRadius: RADII.sheet,
     },
-    flatSheet: { maxWidth: SIZES.maxContentWidth },
+    landscapeSheet: { maxWidth: SIZES.maxContentWidth },
     columns: { flexDirection: "row" },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
     footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-    flatFooter: {
+    landscapeFooter: {
         width: "50%",
         minWidth: 312,
         justifyContent: "flex-end",

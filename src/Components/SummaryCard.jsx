@@ -14,7 +14,7 @@ const SummaryCard = ({ figures: [headline, ...details] }) => (
             <Typography variant="caption" color="onColor">
                 {headline.label}
             </Typography>
-            <Typography variant="display" color="onColor" fitLength={10}>
+            <Typography variant="display" color="onColor" maxDisplayWidth={10}>
                 {headline.value}
             </Typography>
         </View>

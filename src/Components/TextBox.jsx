@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 import { FONTS, MAX_FONT_SCALE, RADII, SPACING } from "../Config/theme";
 import { createThemedStyles, useColors } from "../Hooks/useTheme";
+import UncontrolledInput from "./UncontrolledInput";
 
 /**
- * A bordered text input. It reads `value` only on mount, because a controlled value breaks
- * Japanese IME composition on iOS: give it a new `key` to replace its text.
+ * A bordered text input. It reads `value` only on mount: give it a new `key` to replace its text.
  */
 const TextBox = ({
     label,
@@ -21,8 +21,13 @@ const TextBox = ({
 }) => {
     const styles = useStyles();
     const colors = useColors();
-    const [initialValue] = useState(value);
+    const [text, setText] = useState(value);
     const [isFocused, setIsFocused] = useState(false);
+
+    const handleChange = nextText => {
+        setText(nextText);
+        onChange(nextText);
+    };
 
     const handleBlur = () => {
         setIsFocused(false);
@@ -32,13 +37,15 @@ const TextBox = ({
     return (
         <View style={[styles.box, style, isFocused && styles.focused, error && styles.invalid]}>
             {leading}
-            <TextInput
+            <UncontrolledInput
+                // A native input whose colour changes goes back to its initial text.
+                key={colors.onSurface}
                 aria-label={label}
-                defaultValue={initialValue}
+                text={text}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 placeholderTextColor={colors.onSurfaceVariant}
                 disableFullscreenUI
-                onChangeText={onChange}
+                onChangeText={handleChange}
                 onFocus={() => setIsFocused(true)}
                 onBlur={handleBlur}
                 {...inputProps}

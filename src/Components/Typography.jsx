@@ -9,7 +9,7 @@ const JAPANESE_CHARACTER = /[\u3000-\u9fff\uf900-\ufaff\uff00-\uffef]/;
 
 /**
  * All text. `variant` is a key of TEXT_VARIANTS, `weight` of FONTS and `color` of the palette.
- * Text wider than `fitLength` digits shrinks to the width of that many, so that an amount is
+ * Text wider than `maxDisplayWidth` digits shrinks to the width of that many, so that an amount is
  * never cut.
  */
 const Typography = ({
@@ -18,7 +18,7 @@ const Typography = ({
     color = "onSurface",
     align,
     isStruck,
-    fitLength,
+    maxDisplayWidth,
     style,
     children,
     ...textProps
@@ -28,7 +28,7 @@ const Typography = ({
     const { fontSize, weight: defaultWeight } = TEXT_VARIANTS[variant];
     // Poppins has no Japanese glyphs, and fallback glyphs ignore the weight in a family name.
     const fontStyles = JAPANESE_CHARACTER.test(text) ? systemFontStyles : poppinsStyles;
-    const fittingScale = fitLength ? fitLength / getDisplayWidth(text) : Infinity;
+    const fittingScale = maxDisplayWidth ? maxDisplayWidth / getDisplayWidth(text) : Infinity;
     return (
         <Text
             maxFontSizeMultiplier={clamp(fittingScale, 1, MAX_FONT_SCALE)}

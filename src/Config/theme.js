@@ -140,7 +140,12 @@ export const SIZES = {
     maxSheetWidth: 520,
 };
 
-export const BREAKPOINTS = { narrowWidth: 360, wideWidth: 720, shortHeight: 640, flatHeight: 480 };
+export const BREAKPOINTS = {
+    narrowWidth: 360,
+    wideWidth: 720,
+    shortHeight: 640,
+    landscapePhoneHeight: 480,
+};
 
 export const ANIMATION_DURATION_MS = 200;
 export const PRESSED_OPACITY = 0.6;

@@ -6,7 +6,7 @@ import { useReportError } from "./useFeedback";
 
 /**
  * A mutation for a button. `run(parameters, onSuccess)` is ignored while a run is in flight, so a
- * double tap acts once. It resolves to whether it succeeded; a failure is shown to the user as
+ * double tap acts once. It resolves to "succeeded", "failed" or "ignored". A failure is shown to the user as
  * `errors.<code>`, or else as `errors.<fallbackErrorCode>`. The other options are useMutation's.
  */
 export const useAction = ({ fallbackErrorCode, ...options }) => {
@@ -19,16 +19,16 @@ export const useAction = ({ fallbackErrorCode, ...options }) => {
 
     const run = async (parameters, onSuccess = noop) => {
         if (isRunningRef.current) {
-            return false;
+            return "ignored";
         }
         isRunningRef.current = true;
         const [{ status, value }] = await Promise.allSettled([mutateAsync(parameters)]);
         isRunningRef.current = false;
         if (status === "rejected") {
-            return false;
+            return "failed";
         }
         onSuccess(value);
-        return true;
+        return "succeeded";
     };
 
     return { run, isPending, variables, error, reset };

@@ -44,7 +44,8 @@ export const useForm = ({ schema, initialValues, onSave, onFinish }) => {
         return {
             value,
             error: isErrorVisible ? t(`validation.${error.key}`, error.values) : undefined,
-            onChange: nextValue => formik.setFieldValue(name, nextValue),
+            // A keystroke validates only to clear an error. Blur and submit find new ones.
+            onChange: nextValue => formik.setFieldValue(name, nextValue, !formik.isValid),
             onBlur: () => formik.setFieldTouched(name),
         };
     };

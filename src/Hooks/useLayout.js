@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import { BREAKPOINTS, MAX_FONT_SCALE, SIZES, SPACING } from "../Config/theme";
 
-/** Returns the size of the safe area and its size classes. `isFlat` is a phone in landscape. */
+/** Returns the size of the safe area and its size classes. */
 export const calculateLayout = (windowSize, insets) => {
     const width = windowSize.width - insets.left - insets.right;
     const height = windowSize.height - insets.top - insets.bottom;
@@ -14,7 +14,7 @@ export const calculateLayout = (windowSize, insets) => {
         isNarrow: width / fontScale < BREAKPOINTS.narrowWidth,
         isWide: width >= BREAKPOINTS.wideWidth,
         isShort: height < BREAKPOINTS.shortHeight,
-        isFlat: height < BREAKPOINTS.flatHeight && width > height,
+        isLandscapePhone: height < BREAKPOINTS.landscapePhoneHeight && width > height,
     };
 };
 

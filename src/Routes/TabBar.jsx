@@ -17,7 +17,7 @@ const TABS = {
 const TabBar = ({ state, navigation, insets }) => {
     const styles = useStyles();
     const { t } = useLocalizer();
-    const { isShort, isFlat } = useLayout();
+    const { isShort, isLandscapePhone } = useLayout();
     const safePadding = {
         paddingBottom: insets.bottom,
         paddingLeft: insets.left,
@@ -36,12 +36,16 @@ const TabBar = ({ state, navigation, insets }) => {
                         aria-label={t(labelKey)}
                         aria-selected={isSelected}
                         onPress={() => navigation.navigate(route.name)}
-                        style={[styles.tab, isShort && styles.shortTab, isFlat && styles.flatTab]}
+                        style={[
+                            styles.tab,
+                            isShort && styles.shortTab,
+                            isLandscapePhone && styles.landscapeTab,
+                        ]}
                     >
                         <View
                             style={[
                                 styles.indicator,
-                                isFlat && styles.flatIndicator,
+                                isLandscapePhone && styles.landscapeIndicator,
                                 isSelected && styles.selectedIndicator,
                             ]}
                         >
@@ -72,7 +76,7 @@ const useStyles = createThemedStyles(colors => ({
     },
     tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, height: 62 },
     shortTab: { gap: 0, height: 54 },
-    flatTab: { flexDirection: "row", gap: SPACING.xs, height: SIZES.touchTarget },
+    landscapeTab: { flexDirection: "row", gap: SPACING.xs, height: SIZES.touchTarget },
     indicator: {
         width: 58,
         height: 30,
@@ -81,6 +85,6 @@ const useStyles = createThemedStyles(colors => ({
         borderRadius: RADII.card,
         backgroundColor: colors.surface,
     },
-    flatIndicator: { width: 40 },
+    landscapeIndicator: { width: 40 },
     selectedIndicator: { backgroundColor: colors.primaryContainer },
 }));

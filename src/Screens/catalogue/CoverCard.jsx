@@ -3,10 +3,9 @@ import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import Note from "../../Components/Note";
 import TileFace from "../../Components/TileFace";
-import { COVER_SIZE_PIXELS, MAX_COVER_BYTES } from "../../Config/limits";
+import { COVER_SIZE_PIXELS } from "../../Config/limits";
 import { RADII, SPACING } from "../../Config/theme";
-import { DomainError } from "../../Domain/DomainError";
-import { isCoverDataUri } from "../../Domain/products";
+import { assertCoverDataUri } from "../../Domain/products";
 import { useCoverDataUri } from "../../Hooks/queries";
 import { useAction } from "../../Hooks/useAction";
 import { useLayout } from "../../Hooks/useLayout";
@@ -19,11 +18,8 @@ const TILE_SIZE = { width: 118, height: 120 };
 /** Resolves to a data URI that can be stored as a cover, or to null when cancelled. */
 const pickCover = async imagePicker => {
     const dataUri = await imagePicker.pickImage({ maxSize: COVER_SIZE_PIXELS });
-    if (dataUri !== null && !isCoverDataUri(dataUri)) {
-        throw new DomainError(
-            "IMAGE_UNUSABLE",
-            `pickCover: dataUri has ${dataUri.length} bytes, expected an image of at most ${MAX_COVER_BYTES}`,
-        );
+    if (dataUri !== null) {
+        assertCoverDataUri(dataUri);
     }
     return dataUri;
 };

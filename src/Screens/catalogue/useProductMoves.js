@@ -14,7 +14,7 @@ export const useProductMoves = products => {
 
     const savePendingOrder = async () => {
         const productIds = pendingIdsRef.current;
-        if (!(await reorderProducts.run(productIds))) {
+        if ((await reorderProducts.run(productIds)) === "failed") {
             pendingIdsRef.current = null;
             setFailureCount(count => count + 1);
         } else if (pendingIdsRef.current === productIds) {

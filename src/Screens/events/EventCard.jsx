@@ -58,7 +58,7 @@ const EventCard = ({ event, isSelected, onSelect, onChangeStatus, onOpenMenu }) 
             </View>
             <View style={layout.row}>
                 <View accessible style={[layout.wrap, layout.fill]}>
-                    <Typography variant="title" weight="bold" fitLength={11}>
+                    <Typography variant="title" weight="bold" maxDisplayWidth={11}>
                         {formatAmount(grossTotal)}
                     </Typography>
                     <Note>{t("common.saleCount", { count: saleCount })}</Note>

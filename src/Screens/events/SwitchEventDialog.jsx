@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import CartDiscardNotice from "../../Components/CartDiscardNotice";
 import Dialog from "../../Components/Dialog";
 import { useOpenEvent } from "../../Hooks/mutations";
@@ -8,12 +9,17 @@ import { useLocalizer } from "../../Hooks/useLocalizer";
 const SwitchEventDialog = ({ event, closingEvent, onOpened, onClose }) => {
     const { t } = useLocalizer();
 
+    const navigation = useNavigation();
     const openEvent = useOpenEvent();
     const saveAutomaticBackup = useSaveAutomaticBackup();
 
     const handleOpened = () => {
         onClose();
         onOpened();
+        navigation.navigate("EventReconciliation", {
+            eventId: closingEvent.id,
+            isJustClosed: true,
+        });
         saveAutomaticBackup("eventClosed");
     };
 

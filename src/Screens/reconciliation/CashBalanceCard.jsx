@@ -62,7 +62,7 @@ const CashBalanceCard = ({
                             weight="bold"
                             color={color}
                             align={align}
-                            fitLength={value.length * fittingScale}
+                            maxDisplayWidth={value.length * fittingScale}
                         >
                             {value}
                         </Typography>

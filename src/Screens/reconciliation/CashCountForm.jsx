@@ -40,7 +40,7 @@ const listInitialEntries = ({ cashCounts, countedAmount }, currency) => {
 const CashCountForm = ({ eventId, cashBalance, onFinish }) => {
     const { t, currency, formatAmount, formatSignedAmount } = useLocalizer();
     const navigation = useNavigation();
-    const { isFlat } = useLayout();
+    const { isLandscapePhone } = useLayout();
     const saveCashCount = useSaveCashCount();
     const [isEditingOpeningCash, setIsEditingOpeningCash] = useState(false);
     const form = useForm({
@@ -65,9 +65,9 @@ const CashCountForm = ({ eventId, cashBalance, onFinish }) => {
 
     return (
         <FormBody form={form} submitLabel={t("reconciliation.saveCount")}>
-            {!isFlat && <View style={[layout.page, styles.pinned]}>{balanceCard}</View>}
+            {!isLandscapePhone && <View style={[layout.page, styles.pinned]}>{balanceCard}</View>}
             <ScrollPage>
-                {isFlat && balanceCard}
+                {isLandscapePhone && balanceCard}
                 <ListCard>
                     <ListRow
                         icon="wallet-outline"

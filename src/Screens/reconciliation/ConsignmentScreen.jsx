@@ -4,11 +4,11 @@ import ScrollPage from "../../Components/ScrollPage";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import ConsignorCard from "./ConsignorCard";
 import EventReportScreen from "./EventReportScreen";
-import { useShowStock } from "./useShowStock";
+import { useShowEventTab } from "./useShowEventTab";
 
 const ConsignmentScreen = ({ route }) => {
     const { t } = useLocalizer();
-    const showStock = useShowStock(route.params.eventId);
+    const showStock = useShowEventTab(route.params.eventId, "Stock");
     return (
         <EventReportScreen title={t("reconciliation.consignment")}>
             {({ event, consignors }) =>

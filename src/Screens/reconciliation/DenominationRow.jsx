@@ -26,7 +26,7 @@ const DenominationRow = ({ denomination, quantity, field }) => {
                 </Typography>
                 <Note aria-hidden>×</Note>
                 <CountBox label={label} {...field} />
-                <Typography variant="label" align="right" fitLength={9} style={layout.fill}>
+                <Typography variant="label" align="right" maxDisplayWidth={9} style={layout.fill}>
                     {quantity === null ? "" : formatAmount(denomination * quantity)}
                 </Typography>
             </View>

@@ -11,15 +11,19 @@ import SummaryCard from "../../Components/SummaryCard";
 import { useBackupOnUnmount } from "../../Hooks/useAutomaticBackups";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { buildSummaryFigures, formatEventCaption } from "../../Reports/salesDocument";
+import { useEventStore } from "../../Stores/eventStore";
 import EventReportScreen from "./EventReportScreen";
 import ProfitCard from "./ProfitCard";
 import ReconciliationSteps from "./ReconciliationSteps";
+import { useShowEventTab } from "./useShowEventTab";
 
 const EventReconciliationScreen = ({ navigation, route }) => {
     const localizer = useLocalizer();
     const { t } = localizer;
-    const { isJustClosed } = route.params;
-    const showStats = () => navigation.popTo("Tabs", { screen: "Stats" });
+    const { eventId, isJustClosed } = route.params;
+    const showStats = useShowEventTab(eventId, "Stats");
+    // A seller who closed this event to open another is on the way to the register.
+    const isSelling = useEventStore(state => state.openEvent !== null);
     useBackupOnUnmount("reconciled");
 
     const renderReport = report => (
@@ -66,7 +70,7 @@ const EventReconciliationScreen = ({ navigation, route }) => {
             <BottomBar>
                 <Button
                     label={t("common.done")}
-                    onPress={isJustClosed ? showStats : navigation.goBack}
+                    onPress={isJustClosed && !isSelling ? showStats : navigation.goBack}
                 />
             </BottomBar>
         </>

@@ -21,7 +21,7 @@ const ExpensesScreen = ({ route }) => {
             icon={EXPENSE_ICONS[expense.category]}
             title={t(`reconciliation.expenseCategories.${expense.category}`)}
             description={expense.note}
-            lineLimit={2}
+            numberOfLines={2}
             value={formatAmount(expense.amount)}
             onPress={() => setSheet({ expense })}
         />

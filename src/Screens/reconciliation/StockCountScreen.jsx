@@ -2,11 +2,11 @@ import EmptyState from "../../Components/EmptyState";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import EventReportScreen from "./EventReportScreen";
 import StockCountForm from "./StockCountForm";
-import { useShowStock } from "./useShowStock";
+import { useShowEventTab } from "./useShowEventTab";
 
 const StockCountScreen = ({ navigation, route }) => {
     const { t } = useLocalizer();
-    const showStock = useShowStock(route.params.eventId);
+    const showStock = useShowEventTab(route.params.eventId, "Stock");
     return (
         <EventReportScreen title={t("reconciliation.stockCount")}>
             {({ event, stockCounts }) =>

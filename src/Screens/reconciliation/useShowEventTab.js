@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSelectEvent } from "../../Hooks/mutations";
 
-/** Returns a function that selects the event and shows the Stock tab. */
-export const useShowStock = eventId => {
+/** Returns a function that selects the event and shows the tab `tabName`. */
+export const useShowEventTab = (eventId, tabName) => {
     const navigation = useNavigation();
     const selectEvent = useSelectEvent();
-    return () => selectEvent.run(eventId, () => navigation.popTo("Tabs", { screen: "Stock" }));
+    return () => selectEvent.run(eventId, () => navigation.popTo("Tabs", { screen: tabName }));
 };

@@ -1,32 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Button from "../../Components/Button";
 import CloseEventDialog from "../../Components/CloseEventDialog";
+import { layout } from "../../Components/layoutStyles";
 import { SPACING } from "../../Config/theme";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 
-const CloseEventButton = ({ event }) => {
+/** The event's occasional tasks, at the end of the register's list. */
+const EventActions = ({ event }) => {
     const { t } = useLocalizer();
-    const [isConfirming, setIsConfirming] = useState(false);
+    const navigation = useNavigation();
+    const [isClosing, setIsClosing] = useState(false);
     return (
-        <>
+        <View style={[layout.wrap, styles.actions]}>
+            <Button
+                size="small"
+                tone="plain"
+                icon="swap-vertical"
+                label={t("reconciliation.cashMovement")}
+                onPress={() => navigation.navigate("CashMovements", { eventId: event.id })}
+            />
             <Button
                 size="small"
                 tone="plain"
                 icon="clipboard-check-outline"
                 label={t("register.finishSelling")}
-                onPress={() => setIsConfirming(true)}
-                style={styles.button}
+                onPress={() => setIsClosing(true)}
             />
-            {isConfirming && (
-                <CloseEventDialog event={event} onClose={() => setIsConfirming(false)} />
-            )}
-        </>
+            {isClosing && <CloseEventDialog event={event} onClose={() => setIsClosing(false)} />}
+        </View>
     );
 };
 
-export default CloseEventButton;
+export default EventActions;
 
 const styles = StyleSheet.create({
-    button: { alignSelf: "center", marginTop: SPACING.md },
+    actions: { justifyContent: "center", marginTop: SPACING.md },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { FIXED_SCROLL_OFFSET } from "../../Components/ListPage";
 import NoSearchResults from "../../Components/NoSearchResults";
 import { useLayout } from "../../Hooks/useLayout";
-import CloseEventButton from "./CloseEventButton";
+import EventActions from "./EventActions";
 import { GRID_PADDING, layOutGrid } from "./gridLayout";
 import ProductTile from "./ProductTile";
 import QuantitySheet from "./QuantitySheet";
@@ -46,7 +46,7 @@ const ProductGrid = ({ event, stockLevels, productCount, filterKey }) => {
                 ListFooterComponent={
                     <>
                         <RecentSales event={event} />
-                        <CloseEventButton event={event} />
+                        <EventActions event={event} />
                     </>
                 }
                 keyboardShouldPersistTaps="always"

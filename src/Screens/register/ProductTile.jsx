@@ -97,7 +97,7 @@ const ProductTile = ({
                         <Typography
                             variant={isLarge ? "heading" : "body"}
                             weight="semiBold"
-                            fitLength={9}
+                            maxDisplayWidth={9}
                         >
                             {price}
                         </Typography>

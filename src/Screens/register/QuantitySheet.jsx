@@ -35,7 +35,7 @@ const QuantitySheet = ({ product, onClose }) => {
                         key={preset}
                         tone={preset === quantity ? "primary" : "tonal"}
                         label={`×${preset}`}
-                        fitLength={3}
+                        maxDisplayWidth={3}
                         onPress={() => setQuantity(lineKey, preset)}
                         style={layout.fill}
                     />

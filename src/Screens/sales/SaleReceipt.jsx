@@ -25,7 +25,7 @@ const SaleReceipt = ({ sale }) => {
                     variant="display"
                     color={isVoided ? "onSurfaceVariant" : "onSurface"}
                     isStruck={isVoided}
-                    fitLength={11}
+                    maxDisplayWidth={11}
                 >
                     {formatAmount(sale.total)}
                 </Typography>
@@ -54,7 +54,7 @@ const SaleReceipt = ({ sale }) => {
                         key={line.id}
                         product={line.product}
                         title={line.nameSnapshot}
-                        lineLimit={0}
+                        numberOfLines={0}
                         description={`${line.free ? t("sales.freeLine") : formatAmount(line.unitPrice)} × ${line.quantity}`}
                         value={formatAmount(calculateLineTotal(line))}
                     />

@@ -22,11 +22,14 @@ const SetBroughtSheet = ({ eventId, stockLevel, onNext, onClose }) => {
     const isDirty = quantity !== null;
     const pastResults = <PastResults eventId={eventId} productId={productId} />;
 
-    const saveQuantity = onSaved =>
-        setBroughtCount.run({ eventId, productId, quantity }, () => {
-            setQuantity(null);
-            onSaved();
-        });
+    // The entry is cleared first, so that digits typed during the save count for the next product.
+    const saveQuantity = async onSaved => {
+        setQuantity(null);
+        const outcome = await setBroughtCount.run({ eventId, productId, quantity }, onSaved);
+        if (outcome === "failed") {
+            setQuantity(quantity);
+        }
+    };
 
     const footer = (
         <>

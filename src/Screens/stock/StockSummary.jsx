@@ -75,7 +75,7 @@ const StockSummary = ({ stockLevel, setContents, onPress }) => {
                 <Typography
                     variant="amount"
                     color={status === "negative" ? "error" : "onSurface"}
-                    fitLength={5}
+                    maxDisplayWidth={5}
                 >
                     {remaining}
                 </Typography>

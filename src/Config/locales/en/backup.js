@@ -12,7 +12,7 @@ export default {
     automatic: "Automatic backups",
     noAutomatic: "No automatic backups yet",
     automaticHint:
-        "One is saved when an event closes, after a close-out and before a restore. The last {{max}} stay on this device.",
+        "One is saved when an event closes, after changes in a close-out and before a restore. The last {{max}} stay on this device.",
     triggers: {
         eventClosed: "When an event closed",
         reconciled: "After a close-out",

@@ -12,7 +12,7 @@ export default {
     automatic: "自動バックアップ",
     noAutomatic: "自動バックアップなし",
     automaticHint:
-        "頒布終了時、レジ締めの後、復元の前に保存されます。最新の{{max}}件がこの端末に残ります。",
+        "頒布終了時、レジ締めで入力した後、復元の前に保存されます。最新の{{max}}件がこの端末に残ります。",
     triggers: {
         eventClosed: "頒布終了時",
         reconciled: "レジ締めの後",

@@ -25,7 +25,7 @@ export default {
         event: "イベント",
         grossTotal: "売上",
         saleCount: "会計数",
-        averageSaleAmount: "平均単価",
+        averageSaleAmount: "客単価",
         profit: "収支",
         paymentMethod: "支払い方法",
         consignor: "委託元",

@@ -15,7 +15,7 @@ import { useCartActions } from "../useCartActions";
 
 const CartLineRow = ({ line, onEditPrice }) => {
     const { t, formatAmount } = useLocalizer();
-    const { isNarrow, isFlat } = useLayout();
+    const { isNarrow, isLandscapePhone } = useLayout();
     const { stepQuantity, toggleFree } = useCartActions();
     const { product, isFree, quantity, priceOverride } = line;
     const { name } = product;
@@ -23,7 +23,7 @@ const CartLineRow = ({ line, onEditPrice }) => {
     const isRepriced = !isFree && priceOverride !== null;
     return (
         <View style={layout.row}>
-            {!isNarrow && !isFlat && <ProductThumbnail product={product} />}
+            {!isNarrow && !isLandscapePhone && <ProductThumbnail product={product} />}
             <View style={styles.details}>
                 <Typography variant="label" numberOfLines={2} style={styles.name}>
                     {name}

@@ -30,9 +30,9 @@ const CartPane = ({ checkout, width, onExpand, onComplete }) => {
     const { isEmpty, lastSale } = checkout;
     const hasKeypad = screenLayout.height >= MIN_HEIGHT_WITH_KEYPAD;
 
-    const lines = screenLayout.isFlat ? (
+    const lines = screenLayout.isLandscapePhone ? (
         <View style={layout.fill}>
-            <CartSummaryRow checkout={checkout} lineCount={2} onExpand={onExpand} />
+            <CartSummaryRow checkout={checkout} numberOfLines={2} onExpand={onExpand} />
         </View>
     ) : (
         <>

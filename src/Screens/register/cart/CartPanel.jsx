@@ -15,28 +15,34 @@ const CartPanel = ({ checkout, onExpand, onComplete }) => {
     const styles = useStyles();
     const { fontScale } = useLayout();
     return (
-        <View style={styles.panel}>
+        <View>
             <CartNotices checkout={checkout} style={styles.notices} />
-            <View
-                style={{
-                    height: SIZES.touchTarget + SPACING.xs + PAYMENT_AMOUNTS_HEIGHT * fontScale,
-                }}
-            >
-                {checkout.lastSale ? (
-                    <SaleResult sale={checkout.lastSale} style={styles.result} />
-                ) : (
-                    <View style={styles.status}>
-                        <CartSummaryRow checkout={checkout} onExpand={onExpand} />
-                        <Divider />
-                        <PaymentAmounts checkout={checkout} />
-                    </View>
-                )}
+            <View style={styles.panel}>
+                <View
+                    style={{
+                        height: SIZES.touchTarget + SPACING.xs + PAYMENT_AMOUNTS_HEIGHT * fontScale,
+                    }}
+                >
+                    {checkout.lastSale ? (
+                        <SaleResult sale={checkout.lastSale} style={styles.result} />
+                    ) : (
+                        <View style={styles.status}>
+                            <CartSummaryRow checkout={checkout} onExpand={onExpand} />
+                            <Divider />
+                            <PaymentAmounts checkout={checkout} />
+                        </View>
+                    )}
+                </View>
+                <QuickAmountKeys
+                    isDisabled={checkout.isEmpty}
+                    isExact={checkout.paymentMode === "exact"}
+                />
+                <CheckoutButtons
+                    checkout={checkout}
+                    onOpenKeypad={onExpand}
+                    onComplete={onComplete}
+                />
             </View>
-            <QuickAmountKeys
-                isDisabled={checkout.isEmpty}
-                isExact={checkout.paymentMode === "exact"}
-            />
-            <CheckoutButtons checkout={checkout} onOpenKeypad={onExpand} onComplete={onComplete} />
         </View>
     );
 };

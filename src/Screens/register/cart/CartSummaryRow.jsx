@@ -11,7 +11,7 @@ import UndoButton from "./UndoButton";
 
 const CartSummaryRow = ({
     checkout: { lines, unitCount, isEmpty, canUndo },
-    lineCount = 1,
+    numberOfLines = 1,
     onExpand,
 }) => {
     const { t } = useLocalizer();
@@ -37,7 +37,7 @@ const CartSummaryRow = ({
                 <Typography
                     variant="table"
                     color={isEmpty ? "onSurfaceVariant" : "onSurface"}
-                    numberOfLines={lineCount}
+                    numberOfLines={numberOfLines}
                     style={layout.fill}
                 >
                     {summary}

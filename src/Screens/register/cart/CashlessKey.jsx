@@ -14,7 +14,7 @@ const CashlessKey = ({ isSelected, isDisabled }) => {
             aria-selected={isSelected}
             icon={isSelected ? "credit-card-check" : "credit-card-outline"}
             label={t("sales.paymentMethods.cashless")}
-            fitLength={12}
+            maxDisplayWidth={12}
             isDisabled={isDisabled}
             onPress={() => setPayment(CASHLESS_PAYMENT)}
             style={layout.fill}

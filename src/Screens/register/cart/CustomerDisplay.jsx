@@ -41,7 +41,7 @@ const CustomerDisplay = ({ checkout: { lines, total }, onClose }) => {
                 variant="amount"
                 color="onColor"
                 align="right"
-                fitLength={7}
+                maxDisplayWidth={7}
                 style={styles.lineTotal}
             >
                 {formatAmount(calculateLineTotal(line))}
@@ -74,7 +74,7 @@ const CustomerDisplay = ({ checkout: { lines, total }, onClose }) => {
                         <Typography
                             variant="hero"
                             color="onColor"
-                            fitLength={cardContentWidth / TOTAL_DIGIT_WIDTH}
+                            maxDisplayWidth={cardContentWidth / TOTAL_DIGIT_WIDTH}
                         >
                             {totalText}
                         </Typography>

@@ -17,18 +17,18 @@ export const PAYMENT_AMOUNTS_HEIGHT =
 
 const PaymentAmounts = ({ checkout }) => {
     const { t, formatAmount } = useLocalizer();
-    const { isNarrow, isFlat } = useLayout();
+    const { isNarrow, isLandscapePhone } = useLayout();
     const { setPayment } = useCartActions();
     const [isShownToCustomer, setIsShownToCustomer] = useState(false);
     const { total, receivedAmount, changeAmount, isEmpty } = checkout;
 
-    const isShort = changeAmount < 0;
+    const isUnderpaid = changeAmount < 0;
     const totalText = formatAmount(total);
     const receivedText = formatAmount(receivedAmount);
-    const changeText = isShort
+    const changeText = isUnderpaid
         ? t("register.short", { amount: formatAmount(-changeAmount) })
         : formatAmount(changeAmount);
-    const fitLength = isNarrow || isFlat ? 6.5 : 8;
+    const maxDisplayWidth = isNarrow || isLandscapePhone ? 6.5 : 8;
 
     return (
         <View style={styles.row}>
@@ -46,7 +46,7 @@ const PaymentAmounts = ({ checkout }) => {
                 <Typography
                     variant="amount"
                     color={isEmpty ? "onSurfaceVariant" : "onSurface"}
-                    fitLength={fitLength}
+                    maxDisplayWidth={maxDisplayWidth}
                 >
                     {totalText}
                 </Typography>
@@ -64,7 +64,7 @@ const PaymentAmounts = ({ checkout }) => {
                         variant="subtitle"
                         weight="medium"
                         color={receivedAmount === 0 ? "onSurfaceVariant" : "onSurface"}
-                        fitLength={fitLength + 0.5}
+                        maxDisplayWidth={maxDisplayWidth + 0.5}
                         style={layout.shrink}
                     >
                         {receivedText}
@@ -80,11 +80,11 @@ const PaymentAmounts = ({ checkout }) => {
             >
                 <Note>{t("sales.change")}</Note>
                 <View style={[styles.inline, layout.grow]}>
-                    {isShort ? (
+                    {isUnderpaid ? (
                         <Typography
                             weight="semiBold"
                             color={receivedAmount === 0 ? "onSurfaceVariant" : "warning"}
-                            fitLength={fitLength * 1.7}
+                            maxDisplayWidth={maxDisplayWidth * 1.7}
                             style={layout.shrink}
                         >
                             {changeText}
@@ -93,7 +93,7 @@ const PaymentAmounts = ({ checkout }) => {
                         <Typography
                             variant="amount"
                             color={isEmpty ? "onSurfaceVariant" : "success"}
-                            fitLength={fitLength}
+                            maxDisplayWidth={maxDisplayWidth}
                             style={layout.shrink}
                         >
                             {changeText}

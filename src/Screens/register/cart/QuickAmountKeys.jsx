@@ -14,7 +14,7 @@ const QuickAmountKeys = ({ isDisabled, isExact }) => {
     const quickAmounts = useSettingsStore(settings => settings.quickAmounts);
     const keyProps = {
         size: "small",
-        fitLength: 7,
+        maxDisplayWidth: 7,
         isDisabled,
         style: [keyStyles.key, isShort && keyStyles.shortKey],
     };

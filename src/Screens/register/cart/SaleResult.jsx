@@ -15,7 +15,7 @@ import { createThemedStyles } from "../../../Hooks/useTheme";
 const SaleResult = ({ sale, style }) => {
     const styles = useStyles();
     const { t, formatAmount } = useLocalizer();
-    const { isNarrow, isFlat } = useLayout();
+    const { isNarrow, isLandscapePhone } = useLayout();
     const [isFixing, setIsFixing] = useState(false);
     const summary = t(`register.saleSummary.${sale.paymentMethod}`, {
         total: formatAmount(sale.total),
@@ -25,10 +25,12 @@ const SaleResult = ({ sale, style }) => {
     useAnnouncement(`${summary}, ${changeDue}`);
     return (
         <View style={[layout.row, styles.result, style]}>
-            {!isNarrow && !isFlat && <Icon name="check-circle" size={36} color="success" />}
+            {!isNarrow && !isLandscapePhone && (
+                <Icon name="check-circle" size={36} color="success" />
+            )}
             <View style={styles.text}>
                 <Note>{summary}</Note>
-                <Typography variant="amount" color="success" fitLength={12}>
+                <Typography variant="amount" color="success" maxDisplayWidth={12}>
                     {changeDue}
                 </Typography>
             </View>
