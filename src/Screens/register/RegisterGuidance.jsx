@@ -15,7 +15,8 @@ const RegisterGuidance = () => {
     const selectAction = useSelectEvent();
     const openAction = useOpenEvent();
     const commonProps = { illustration: "table", title: t("register.openEventTitle") };
-    const openSelectedEvent = () => openAction.run({ eventId: selectedEvent.id });
+    const eventId = selectedEvent?.id;
+    const openSelectedEvent = () => openAction.run({ eventId });
 
     if (openEvent !== null) {
         return (
@@ -62,9 +63,7 @@ const RegisterGuidance = () => {
                 <ListRow
                     icon="clipboard-check-outline"
                     title={t("reconciliation.title")}
-                    onPress={() =>
-                        navigation.navigate("EventReconciliation", { eventId: selectedEvent.id })
-                    }
+                    onPress={() => navigation.navigate("EventReconciliation", { eventId })}
                 />
                 <ListRow
                     icon="store-outline"

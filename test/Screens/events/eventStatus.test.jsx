@@ -66,12 +66,21 @@ describe("switching", () => {
         const { services, database, event } = await launchSwitchDialog();
 
         await pressControl("Close and open");
+        await pressControl("Done");
 
         expect(await screen.findByLabelText("Event: Winter Fair, Open")).toBeOnTheScreen();
         expect(await getEvent(database, event.id)).toMatchObject({ status: "closed" });
         await waitFor(async () =>
             expect(await listBackupTriggers(services)).toEqual(["eventClosed"]),
         );
+    });
+
+    test("confirming offers the close-out of the closed event", async () => {
+        await launchSwitchDialog();
+
+        await pressControl("Close and open");
+
+        expect(await screen.findByText("Summer Fair · Aug 15, 2027")).toBeOnTheScreen();
     });
 
     test("cancelling keeps the open event and its cart", async () => {
@@ -101,6 +110,7 @@ describe("switching", () => {
 
         test("succeeds on the next attempt", async () => {
             await pressControl("Close and open");
+            await pressControl("Done");
 
             expect(await screen.findByLabelText("Event: Winter Fair, Open")).toBeOnTheScreen();
         });
