@@ -13,15 +13,28 @@ export const getCartState = async executor => {
 
 export const saveCart = (executor, cart) => updateAppState(executor, { cart: serializeCart(cart) });
 
+const CART_STATE_KEY = "cartState";
+
+const getCachedCartState = async executor => {
+    if (!executor.readCache.has(CART_STATE_KEY)) {
+        executor.readCache.set(CART_STATE_KEY, await getCartState(executor));
+    }
+    return executor.readCache.get(CART_STATE_KEY);
+};
+
+/** Reads the cart ahead, so that the next updateCart sends only its write. */
+export const prefetchCart = database => database.runExclusive(getCachedCartState);
+
 /** Applies `operation` to the latest committed cart in one write, and returns the new cart. */
 export const updateCart = (database, operation) =>
     database.runExclusive(async executor => {
-        const { cart, openEventId } = await getCartState(executor);
+        const { cart, openEventId } = await getCachedCartState(executor);
         if (openEventId === null) {
             throw new DomainError("EVENT_NOT_OPEN", 'updateCart: no event has status "open"');
         }
         const nextCart = operation(cart);
         await saveCart(executor, nextCart);
+        executor.readCache.set(CART_STATE_KEY, { cart: nextCart, openEventId });
         return nextCart;
     });
 

@@ -4,8 +4,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../Config/theme";
 import { layout } from "./layoutStyles";
 
-/** By default FlashList scrolls to keep a row in view, which would hide rows inserted above it. */
-export const FIXED_SCROLL_OFFSET = { disabled: true };
+export const FLASH_LIST_OPTIONS = {
+    // By default FlashList scrolls to keep a row in view, which would hide rows inserted above it.
+    maintainVisibleContentPosition: { disabled: true },
+    // About one row of tiles beyond each edge, so that a list has less to mount when it opens.
+    drawDistance: 160,
+};
 
 /** A screen's virtualised list. `renderItem` receives the item and its index. */
 const ListPage = ({
@@ -30,7 +34,7 @@ const ListPage = ({
             }
             ListEmptyComponent={empty}
             keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+            {...FLASH_LIST_OPTIONS}
             contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg + bottomClearance }}
             {...listProps}
         />

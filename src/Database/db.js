@@ -31,7 +31,11 @@ const createDatabase = (connection, onCorruption) => {
     let hasRollbackFailed = false;
 
     const executor = {
+        readCache: new Map(),
         executeSql: async (sql, parameters = []) => {
+            if (!sql.startsWith("SELECT")) {
+                executor.readCache.clear();
+            }
             try {
                 return await connection.executeSql(sql, parameters);
             } catch (sqliteError) {
@@ -87,6 +91,7 @@ const createDatabase = (connection, onCorruption) => {
  *
  * A callback receives an executor with its own `executeSql`. It must use that one: a call back
  * into the queue would deadlock. `onCorruption` is called when any statement reports corruption.
+ * The executor's `readCache` is a Map that every statement other than a SELECT empties.
  */
 export const openDatabase = async (sqlite, { onCorruption = noop } = {}) => {
     const connection = await sqlite.openConnection().catch(error => {

@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
+import noop from "lodash/noop";
 import { useCallback } from "react";
-import { updateCart } from "../Api/cart";
+import { prefetchCart, updateCart } from "../Api/cart";
 import { completeSale } from "../Api/checkout";
 import { setCart, setCompletedSale } from "../Stores/cartStore";
 import { hideToast } from "../Stores/toastStore";
@@ -46,6 +47,8 @@ export const useCompleteSale = () => {
             hideToast();
             playFeedback("complete");
             refreshRecords(queryClient);
+            // If this read fails, the next tap repeats it and reports the failure.
+            prefetchCart(database).catch(noop);
         }
     };
 

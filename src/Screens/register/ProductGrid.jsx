@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { FIXED_SCROLL_OFFSET } from "../../Components/ListPage";
+import { FLASH_LIST_OPTIONS } from "../../Components/ListPage";
 import NoSearchResults from "../../Components/NoSearchResults";
 import { useLayout } from "../../Hooks/useLayout";
 import EventActions from "./EventActions";
@@ -18,7 +18,7 @@ const getProductId = stockLevel => stockLevel.product.id;
 
 /** `productCount` sizes the tiles. A new `filterKey` scrolls back to the top. */
 const ProductGrid = ({ event, stockLevels, productCount, filterKey }) => {
-    const { columnCount, ...tileLayout } = layOutGrid(useLayout(), productCount);
+    const gridLayout = layOutGrid(useLayout(), productCount);
     const { tapProduct } = useCartActions();
     const [steppedProduct, setSteppedProduct] = useState(null);
     const listRef = useRef(null);
@@ -32,12 +32,12 @@ const ProductGrid = ({ event, stockLevels, productCount, filterKey }) => {
             <FlashList
                 ref={listRef}
                 data={stockLevels}
-                numColumns={columnCount}
+                numColumns={gridLayout.columnCount}
                 keyExtractor={getProductId}
                 renderItem={({ item }) => (
                     <ProductTile
                         stockLevel={item}
-                        {...tileLayout}
+                        gridLayout={gridLayout}
                         onPress={tapProduct}
                         onLongPress={setSteppedProduct}
                     />
@@ -50,7 +50,7 @@ const ProductGrid = ({ event, stockLevels, productCount, filterKey }) => {
                     </>
                 }
                 keyboardShouldPersistTaps="always"
-                maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+                {...FLASH_LIST_OPTIONS}
                 contentContainerStyle={styles.content}
             />
             {steppedProduct && (
