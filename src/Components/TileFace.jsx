@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     croppedCover: { flex: 1, borderBottomWidth: 3 },
     wholeCover: { flex: 1, padding: SPACING.sm },
     faded: { opacity: 0.4 },
-    name: { marginTop: 5, paddingLeft: 7, paddingRight: 2 },
+    name: { marginTop: 5, paddingLeft: 7, paddingRight: 4 },
 });

@@ -1,4 +1,4 @@
-import { updateCart } from "../../src/Api/cart";
+import { prefetchCart, updateCart } from "../../src/Api/cart";
 import { completeSale } from "../../src/Api/checkout";
 import { getReport } from "../../src/Api/reports";
 import { listRecentSales } from "../../src/Api/sales";
@@ -42,6 +42,24 @@ test("a tile tap sends one write statement", async () => {
     await updateCart(database, cart => addProduct(cart, product.id));
 
     expect(listWriteVerbs()).toEqual(["UPDATE"]);
+});
+
+test("tile taps after prefetchCart send no read", async () => {
+    await prefetchCart(database);
+    sqlite.clearStatements();
+
+    await updateCart(database, cart => addProduct(cart, product.id));
+    await updateCart(database, cart => addProduct(cart, product.id));
+
+    expect(sqlite.statements.map(sql => sql.split(" ")[0])).toEqual(["UPDATE", "UPDATE"]);
+});
+
+test("a tile tap after a sale starts from the cleared cart, not the cached one", async () => {
+    await createCompletedSale(database, { event, product, quantity: 3 });
+
+    const { lines } = await updateCart(database, cart => addProduct(cart, product.id));
+
+    expect(lines).toMatchObject([{ quantity: 1 }]);
 });
 
 test("a sale of 100 lines of sets sends six write statements", async () => {

@@ -24,7 +24,7 @@ test("the product form", { tag: "@guide" }, async ({ app, productNames }) => {
     await app.chooseOption("catalogue.newCategory");
     await app.fillField("catalogue.name", "");
     await app.fillField("catalogue.price", "5000000");
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.capturePages("product-errors");
 });
 
@@ -39,7 +39,7 @@ test("a set", async ({ app, productNames }) => {
     await app.captureScreen("product-set-picker");
     await app.pressControl("button", productNames.nightTrain3);
     await app.capturePages("product-set");
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.captureScreen("catalogue-after-saving");
     await app.searchProducts(setName);
     await app.pressControl("button", setName);

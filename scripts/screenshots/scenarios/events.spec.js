@@ -12,7 +12,7 @@ test("the event form", { tag: "@guide" }, async ({ app, eventNames }) => {
     await app.pressButton("events.new");
     await app.captureScreen("event-new");
     await app.fillField("events.openingCash", "1.5");
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.captureScreen("event-errors");
     await app.closeOverlay();
     await app.captureScreen("event-discard-dialog");
@@ -43,6 +43,6 @@ test("closing an event", async ({ app, eventNames, productNames }) => {
     await app.waitForText("reconciliation.justClosed");
     await app.captureScreen("close-out-after-closing");
     await app.pressButton("common.done");
-    await app.pressButton("common.back");
+    await app.openTab("register");
     await app.captureScreen("register-event-closed");
 });

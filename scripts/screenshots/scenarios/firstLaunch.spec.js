@@ -27,7 +27,7 @@ test("a product without an event", async ({ app, productNames }) => {
     await app.captureScreen("product-set-picker-empty");
     await app.closeOverlay();
     await app.toggleSwitch("catalogue.isSet");
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.waitForText("stock.noEventMessage");
     await app.captureScreen("stock-no-event");
     await app.openTab("register");
@@ -38,7 +38,7 @@ test("an event without products", async ({ app, eventNames }) => {
     await app.openPreview("/");
     await app.pressButton("events.create");
     await app.fillField("events.name", eventNames.summerFair);
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.waitForText("events.open");
     await app.captureScreen("first-launch-event-created");
     await app.pressButton("events.open");

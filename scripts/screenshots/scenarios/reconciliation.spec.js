@@ -31,7 +31,7 @@ test("expenses and consignment", { tag: "@guide" }, async ({ app, eventNames }) 
     await app.pressButton("reconciliation.expenses");
     await app.captureScreen("expenses");
     await app.pressButton("reconciliation.addExpense");
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.captureScreen("expense-errors");
     await app.closeOverlay();
     await app.pressButton("reconciliation.expenseCategories.printing");
@@ -48,7 +48,7 @@ test("cash in and out", async ({ app, eventNames }) => {
     await app.pressButton("reconciliation.addCashMovement");
     await app.fillField("common.amount", "1200");
     await app.captureScreen("cash-movement-new");
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.captureScreen("cash-movements");
     await app.pressButton("common.removeItem", { name: app.t("reconciliation.cashOut") });
     await app.captureScreen("cash-movement-delete-dialog");

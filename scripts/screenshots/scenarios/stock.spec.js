@@ -11,7 +11,7 @@ test("stock sheets", { tag: "@guide" }, async ({ app, productNames }) => {
     await app.pressButton("stock.skip");
     await app.pressKeypadKeys("40");
     await app.captureScreen("stock-set-brought-past-results");
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.pressControl("button", productNames.nightTrain3);
     await app.captureScreen("stock-history");
     await app.pressButton("reconciliation.consignment");
@@ -22,7 +22,7 @@ test("stock sheets", { tag: "@guide" }, async ({ app, productNames }) => {
     await app.closeOverlay();
     await app.pressRecordAction("stock.adjust", productNames.nightTrain3);
     await app.captureScreen("stock-adjust");
-    await app.pressButton("common.save");
+    await app.pressSave();
     await app.captureScreen("stock-adjust-errors");
 });
 

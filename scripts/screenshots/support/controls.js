@@ -14,6 +14,7 @@ export const createControls = (page, t) => {
         findControl,
         pressControl,
         pressButton,
+        pressSave: () => page.getByRole("button", { name: t("common.save"), exact: true }).click(),
         /** Presses a button named "<action>: <recordName>". */
         pressRecordAction: (key, recordName) => pressControl("button", `${t(key)}: ${recordName}`),
         pressKeypadKeys: async digits => {
