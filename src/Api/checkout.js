@@ -104,7 +104,9 @@ export const completeSale = (database, { eventId, expectedTotal, startAtExact = 
         return sale;
     });
 
-/** "Fix sale": voids the sale and returns its lines to the empty cart. A voided sale is left alone. */
+/**
+ * "Fix sale": voids the sale and returns its lines to the empty cart. A voided sale is left alone.
+ */
 export const voidSaleAndRestoreCart = (database, { saleId, reason }) =>
     database.runTransaction(async transaction => {
         const sale = await readSale(transaction, saleId);

@@ -8,7 +8,9 @@ import { RECORD_TYPES } from "./recordTypes";
 export const getCoverDataUri = async (executor, coverId) =>
     (await getRecord(executor, RECORD_TYPES.covers, coverId)).dataUri;
 
-/** A null `dataUri` removes the cover. A new cover gets a new id, so an id can be cached forever. */
+/**
+ * A null `dataUri` removes the cover. A new cover gets a new id, so an id can be cached forever.
+ */
 export const replaceCover = async (transaction, { productId, dataUri }) => {
     await transaction.executeSql("DELETE FROM covers WHERE product_id = ?", [productId]);
     if (dataUri === null) {

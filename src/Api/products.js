@@ -169,7 +169,9 @@ export const unarchiveProduct = (database, productId) =>
         await updateRecord(executor, PRODUCTS, productId, { archived: false });
     });
 
-/** Deletes a product that has no sales, with its movements. A set that it leaves empty is archived. */
+/**
+ * Deletes a product that has no sales, with its movements. A set that it leaves empty is archived.
+ */
 export const deleteProduct = (database, productId) =>
     database.runTransaction(async transaction => {
         if ((await getProductUsage(transaction, productId)).hasSales) {

@@ -11,7 +11,9 @@ const SALES = RECORD_TYPES.sales;
 /** A voided sale counts. A null `eventId` means all events. */
 export const hasSales = (executor, eventId) => hasRecords(executor, SALES, { eventId });
 
-/** Returns the event's last `limit` sales, the latest first, with `lines` of `{ name, quantity }`. */
+/**
+ * Returns the event's last `limit` sales, the latest first, with `lines` of `{ name, quantity }`.
+ */
 export const listRecentSales = async (database, { eventId, limit }) => {
     const rows = await database.executeSql(
         `SELECT sales.id AS id, at, utc_offset_minutes AS utcOffsetMinutes, total, status,

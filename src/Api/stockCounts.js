@@ -29,7 +29,9 @@ export const saveStockCounts = (database, { eventId, ...input }) =>
         replaceStockCounts(transaction, { ...validateInput(stockEntriesSchema, input), eventId }),
     );
 
-/** Stores the counted `quantity` and adjusts the remaining count to it, with `note` as the reason. */
+/**
+ * Stores the counted `quantity` and adjusts the remaining count to it, with `note` as the reason.
+ */
 export const adjustStockToCount = (database, { eventId, productId, note, ...input }) =>
     database.runTransaction(async transaction => {
         const { quantity } = validateInput(stockQuantitySchema, input);

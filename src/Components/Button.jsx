@@ -8,7 +8,9 @@ import Typography from "./Typography";
 
 const LABEL_VARIANTS = { large: "heading", small: "label", stacked: "micro" };
 
-/** `tone` is a key of TONES. `size` is "large", "small", or "stacked" with the icon above the label. */
+/**
+ * `tone` is a key of TONES. `size` is "large", "small", or "stacked" with the icon above the label.
+ */
 const Button = ({
     label,
     icon,

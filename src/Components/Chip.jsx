@@ -6,7 +6,9 @@ import { layout } from "./layoutStyles";
 import TouchTarget from "./TouchTarget";
 import Typography from "./Typography";
 
-/** `role` is "radio" for one of several, "checkbox" for a toggle, or "button" without `isSelected`. */
+/**
+ * `role` is "radio" for one of several, "checkbox" for a toggle, or "button" without `isSelected`.
+ */
 const Chip = ({ label, icon, role = "radio", isSelected, isSmall = false, ...touchProps }) => {
     const styles = useStyles();
     const color = isSelected ? "onPrimary" : "onSurface";

@@ -9,6 +9,8 @@ export const FLASH_LIST_OPTIONS = {
     maintainVisibleContentPosition: { disabled: true },
     // About one row of tiles beyond each edge, so that a list has less to mount when it opens.
     drawDistance: 160,
+    // Each batch of rows costs a layout pass, and the default batch is two rows.
+    overrideProps: { initialDrawBatchSize: 12 },
 };
 
 /** A screen's virtualised list. `renderItem` receives the item and its index. */

@@ -1,7 +1,9 @@
 import { useLocalizer } from "../Hooks/useLocalizer";
 import Dialog from "./Dialog";
 
-/** Stands in for a dialog whose `query` has no result: nothing while it loads, Retry if it failed. */
+/**
+ * Stands in for a dialog whose `query` has no result: nothing while it loads, Retry if it failed.
+ */
 const QueryErrorDialog = ({ query, onClose }) => {
     const { t } = useLocalizer();
     return (

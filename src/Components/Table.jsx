@@ -6,7 +6,10 @@ import TableHeader from "./TableHeader";
 import { layOutTable } from "./tableLayout";
 import TableRow from "./TableRow";
 
-/** Draws a report section across a card or `width` points. See TableHeader for `sorting` and `onSort`. */
+/**
+ * Draws a report section across a card or `width` points. See TableHeader for `sorting` and
+ * `onSort`.
+ */
 const Table = ({ section, width, sorting, onSort, onPressRow }) => {
     const { cardContentWidth, fontScale } = useLayout();
     const { columns, rows, totalRow } = section;

@@ -6,7 +6,9 @@ import { layout } from "./layoutStyles";
 import TouchTarget from "./TouchTarget";
 import Typography from "./Typography";
 
-/** `sorting` is `{ columnIndex, direction }`. With `onSort(columnIndex)` the headers are buttons. */
+/**
+ * `sorting` is `{ columnIndex, direction }`. With `onSort(columnIndex)` the headers are buttons.
+ */
 const TableHeader = ({ columns, tableLayout, sorting, onSort }) => {
     const { t } = useLocalizer();
     const { cellStyles, isStacked, isWrapped } = tableLayout;

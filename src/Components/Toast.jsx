@@ -15,7 +15,9 @@ const TOAST_TYPES = {
     error: { icon: "alert-circle", durationMs: 6000 },
 };
 
-/** It appears below the header, clear of the keyboard and the cart panel, and lets touches through. */
+/**
+ * It appears below the header, clear of the keyboard and the cart panel, and lets touches through.
+ */
 const Toast = ({ toast: { messageKey, values, tone } }) => {
     const { t } = useLocalizer();
     const insets = useSafeAreaInsets();

@@ -1,4 +1,7 @@
-/** Picks the latest of `sourceEvents` (latest date first) that is not after `event`, or else the nearest. */
+/**
+ * Picks the latest of `sourceEvents` (latest date first) that is not after `event`, or else the
+ * nearest.
+ */
 export const getDefaultSourceEvent = (sourceEvents, event) =>
     sourceEvents.find(source => source.date <= event.date) ?? sourceEvents[sourceEvents.length - 1];
 

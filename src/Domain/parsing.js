@@ -7,7 +7,9 @@ const INTEGER_PATTERN = /^[¥\\]?\s*(\d+|[1-9]\d{0,2}(?:,\d{3})+)\s*円?$/;
 
 export const countCodePoints = text => Array.from(text).length;
 
-/** Trims `text` and removes what SQLite on iOS cannot store. A line break or tab becomes a space. */
+/**
+ * Trims `text` and removes what SQLite on iOS cannot store. A line break or tab becomes a space.
+ */
 export const sanitizeText = text =>
     Array.from(text.replace(LINE_BREAKS_AND_TABS, " ").replace(CONTROL_CHARACTERS, ""))
         .filter(codePoint => !LONE_SURROGATE.test(codePoint))

@@ -11,7 +11,10 @@ const sumSales = hourTotals => ({
     saleCount: sumBy(hourTotals, total => total.saleCount),
 });
 
-/** Returns `{ hour, revenue, saleCount }` from the earliest to the latest hour of the day with sales. */
+/**
+ * Returns `{ hour, revenue, saleCount }` from the earliest to the latest hour of the day with
+ * sales.
+ */
 export const sumSalesByHour = hourTotals => {
     const totalsByHour = groupBy(hourTotals, total => total.epochHour % HOURS_PER_DAY);
     const hours = Array.from(totalsByHour.keys());

@@ -6,8 +6,9 @@ import { useReportError } from "./useFeedback";
 
 /**
  * A mutation for a button. `run(parameters, onSuccess)` is ignored while a run is in flight, so a
- * double tap acts once. It resolves to "succeeded", "failed" or "ignored". A failure is shown to the user as
- * `errors.<code>`, or else as `errors.<fallbackErrorCode>`. The other options are useMutation's.
+ * double tap acts once. It resolves to "succeeded", "failed" or "ignored". A failure is shown to
+ * the user as `errors.<code>`, or else as `errors.<fallbackErrorCode>`. The other options are
+ * useMutation's.
  */
 export const useAction = ({ fallbackErrorCode, ...options }) => {
     const reportError = useReportError();

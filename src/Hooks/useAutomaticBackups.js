@@ -7,7 +7,9 @@ import { useServices } from "./useServices";
 
 const AUTOMATIC_BACKUPS_KEY = ["automaticBackups"];
 
-/** Returns the options of a mutation that writes an automatic backup: such mutations run in turn. */
+/**
+ * Returns the options of a mutation that writes an automatic backup: such mutations run in turn.
+ */
 export const useBackupWriterOptions = () => {
     const queryClient = useQueryClient();
     return {
@@ -24,7 +26,9 @@ export const useAutomaticBackups = () => {
     });
 };
 
-/** Returns a function of the trigger that saves a backup in the background and reports a failure. */
+/**
+ * Returns a function of the trigger that saves a backup in the background and reports a failure.
+ */
 export const useSaveAutomaticBackup = () => {
     const services = useServices();
     const reportError = useReportError();
@@ -36,7 +40,9 @@ export const useSaveAutomaticBackup = () => {
     }).mutate;
 };
 
-/** Saves an automatic backup when the caller unmounts, if a write succeeded while it was mounted. */
+/**
+ * Saves an automatic backup when the caller unmounts, if a write succeeded while it was mounted.
+ */
 export const useBackupOnUnmount = trigger => {
     const queryClient = useQueryClient();
     const saveBackup = useSaveAutomaticBackup();

@@ -24,7 +24,9 @@ const publishSharedState = ({ settings, cart, selectedEvent, openEvent }) => {
     }
 };
 
-/** Loads the settings, the cart and the current events into their stores, and again after a write. */
+/**
+ * Loads the settings, the cart and the current events into their stores, and again after a write.
+ */
 export const useSharedState = () => {
     const { database } = useServices();
     return useQuery({

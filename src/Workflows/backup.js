@@ -55,7 +55,9 @@ export const exportBackup = async (services, { destination, onProgress }) => {
     return outcome;
 };
 
-/** Returns `{ path, size, sequenceNumber, createdAt, trigger }`, the highest sequence number first. */
+/**
+ * Returns `{ path, size, sequenceNumber, createdAt, trigger }`, the highest sequence number first.
+ */
 export const listAutomaticBackups = async ({ fileSystem }) => {
     const backups = (await fileSystem.listFiles(fileSystem.backupDirectory))
         .filter(file => AUTOMATIC_BACKUP_NAME.test(file.name))

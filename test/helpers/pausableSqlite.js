@@ -1,4 +1,4 @@
-import { createTestSqlite } from "../../../helpers/database";
+import { createTestSqlite } from "./database";
 
 /** Returns an SQLite service that holds every statement from `pauseStatements` to `resumeStatements`. */
 export const createPausableSqlite = () => {

@@ -40,6 +40,17 @@ test("expenses and consignment", { tag: "@guide" }, async ({ app, eventNames }) 
     await app.captureScreen("expense-delete-dialog");
 });
 
+test("a cash count in another currency", async ({ app, eventNames }) => {
+    await app.openTab("settings");
+    await app.pressButton("settings.currency");
+    await app.pressControl("radio", "€");
+    await app.pressSave();
+    await app.openTab("register");
+    await app.openReconciliation(eventNames.summerFair);
+    await app.pressButton("reconciliation.cashCount");
+    await app.captureScreen("cash-count-total");
+});
+
 test("cash in and out", async ({ app, eventNames }) => {
     await app.openEvents();
     await app.pressButton("events.moreActions", { name: eventNames.winterMarket });

@@ -12,7 +12,9 @@ const BAR_HEIGHT = 12;
 const LABEL_WIDTH_RATIO = 0.38;
 const FIGURE_CHARACTER_WIDTH = 8;
 
-/** A horizontal bar chart of `{ key, label, value, figure }`, where `figure` is the value as text. */
+/**
+ * A horizontal bar chart of `{ key, label, value, figure }`, where `figure` is the value as text.
+ */
 const HorizontalBarChart = ({ bars }) => {
     const colors = useColors();
     const { cardContentWidth, fontScale } = useLayout();

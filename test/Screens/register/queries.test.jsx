@@ -10,6 +10,7 @@ import {
 import { createSellingDevice } from "../../helpers/devices";
 import { COVER_DATA_URI, createStockedProduct } from "../../helpers/factories";
 import { openTab } from "../../helpers/navigation";
+import { createPausableSqlite } from "../../helpers/pausableSqlite";
 import {
     getTile,
     launchRegister,
@@ -18,7 +19,6 @@ import {
     tapTiles,
 } from "../../helpers/register";
 import { listSaleRowLabels } from "../../helpers/saleRows";
-import { createPausableSqlite } from "./support/pausableSqlite";
 
 const listSaleStatements = async ({ sqlite }, productName) => {
     sqlite.clearStatements();

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { flushUpdates } from "../../helpers/app";
 import { getButton, pressControl } from "../../helpers/controls";
+import { createPausableSqlite } from "../../helpers/pausableSqlite";
 import { getStoredCart, listStoredSales } from "../../helpers/queries";
 import { getTile, launchRegister, tapTiles } from "../../helpers/register";
 import { getCartSummary } from "./support/controls";
-import { createPausableSqlite } from "./support/pausableSqlite";
 
 const launchPausableRegister = () => launchRegister({ sqlite: createPausableSqlite() });
 

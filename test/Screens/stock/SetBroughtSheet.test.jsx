@@ -23,6 +23,7 @@ import {
     createStockedEvent,
 } from "../../helpers/factories";
 import { launchTab } from "../../helpers/navigation";
+import { createPausableSqlite } from "../../helpers/pausableSqlite";
 import { failNextStatement, WRITE_FAILED_MESSAGE } from "../../helpers/writeFailures";
 import { listRowNames } from "./support/rows";
 
@@ -103,6 +104,20 @@ describe("Save and next", () => {
 
         expect(await findButton("Vol.3")).toHaveAccessibleName(/Brought 20,/);
         expect(await findButton("Postcard")).toHaveAccessibleName(/Brought 5,/);
+    });
+
+    test("digits typed during the save count for the next product", async () => {
+        const { services, database } = await createTestDevice({ sqlite: createPausableSqlite() });
+        await createStockedEvent({ database });
+        await createSingleProduct(database, { name: "Postcard" });
+        await launchSetBrought(services);
+        services.sqlite.pauseStatements();
+
+        await pressButtons("7", "Save and next", "2", "5");
+        services.sqlite.resumeStatements();
+
+        await waitForPostcard();
+        expect(screen.getByRole("status")).toHaveAccessibleName("Brought 25");
     });
 
     test("Skip shows the next product and stores nothing", async () => {
