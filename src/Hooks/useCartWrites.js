@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import noop from "lodash/noop";
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 import { prefetchCart, updateCart } from "../Api/cart";
 import { completeSale } from "../Api/checkout";
 import { setCart, setCompletedSale } from "../Stores/cartStore";
@@ -47,10 +47,17 @@ export const useCompleteSale = () => {
             hideToast();
             playFeedback("complete");
             refreshRecords(queryClient);
-            // If this read fails, the next tap repeats it and reports the failure.
-            prefetchCart(database).catch(noop);
         }
     };
 
     return parameters => completeSale(database, parameters).then(publishSale, reportError);
+};
+
+/** Reads the cart ahead at first and after each change of `stockLevels`, so that a tap only writes. */
+export const useCartPrefetch = stockLevels => {
+    const { database } = useServices();
+    useEffect(() => {
+        // If this read fails, the next tap repeats it and reports the failure.
+        prefetchCart(database).catch(noop);
+    }, [database, stockLevels]);
 };

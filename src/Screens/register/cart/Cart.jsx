@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useAnnouncement } from "../../../Hooks/useAnnouncement";
-import { useCompleteSale } from "../../../Hooks/useCartWrites";
+import { useCartPrefetch, useCompleteSale } from "../../../Hooks/useCartWrites";
 import { useLocalizer } from "../../../Hooks/useLocalizer";
 import CartPane from "./CartPane";
 import CartPanel from "./CartPanel";
@@ -13,6 +13,7 @@ const Cart = ({ eventId, stockLevels, paneWidth }) => {
     const { t, formatAmount } = useLocalizer();
     const checkout = useCheckout(stockLevels);
     const completeSale = useCompleteSale();
+    useCartPrefetch(stockLevels);
     const [isExpanded, setIsExpanded] = useState(false);
     const [isConfirmingShortage, setIsConfirmingShortage] = useState(false);
     const expand = () => setIsExpanded(true);
