@@ -13,6 +13,8 @@ export default defineConfig(({ mode }) => ({
     define: { __DEV__: mode === "development", global: "globalThis" },
     resolve: { alias: { "react-native": "react-native-web" }, extensions },
     optimizeDeps: {
+        // React Compiler adds this import after Vite has scanned for dependencies.
+        include: ["react/compiler-runtime"],
         // sqlite-wasm loads sqlite3.wasm by name, relative to its own module.
         exclude: ["@sqlite.org/sqlite-wasm"],
         rolldownOptions: {
