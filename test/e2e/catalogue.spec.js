@@ -19,11 +19,14 @@ const dragRow = async (page, { sourceName, targetName }) => {
     const handleX = targetBox.x + targetBox.width - HANDLE_INSET;
 
     await page.mouse.move(handleX, sourcePoint.y);
-    await page.mouse.down();
-    // The row is scaled up once its drag is active.
-    await expect
-        .poll(async () => (await sourceRow.boundingBox()).width)
-        .toBeGreaterThan(targetBox.width);
+    // The grid ignores a press until it has measured its rows. An active row is scaled up.
+    await expect(async () => {
+        await page.mouse.up();
+        await page.mouse.down();
+        await expect
+            .poll(async () => (await sourceRow.boundingBox()).width, { timeout: 3000 })
+            .toBeGreaterThan(targetBox.width);
+    }).toPass();
     await page.mouse.move(handleX, targetBox.y + targetBox.height / 2, { steps: 20 });
     await expect.poll(async () => (await targetRow.boundingBox()).y).not.toBe(targetBox.y);
     await page.mouse.up();
