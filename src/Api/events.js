@@ -18,6 +18,8 @@ import { RECORD_TYPES } from "./recordTypes";
 
 const EVENTS = RECORD_TYPES.events;
 
+export const EVENT_ORDER_SQL = "ORDER BY date DESC, rowid DESC";
+
 /** The record types that are deleted together with their event. */
 const DEPENDENT_TYPE_NAMES = [
     "stockMovements",
@@ -31,8 +33,7 @@ const DEPENDENT_TYPE_NAMES = [
 export const getEvent = (executor, eventId) => getRecord(executor, EVENTS, eventId);
 
 /** Returns the events, the latest date first. */
-export const listEvents = executor =>
-    selectRecords(executor, EVENTS, "ORDER BY date DESC, rowid DESC");
+export const listEvents = executor => selectRecords(executor, EVENTS, EVENT_ORDER_SQL);
 
 export const findOpenEvent = async executor =>
     (await selectRecords(executor, EVENTS, "WHERE status = 'open'"))[0] ?? null;

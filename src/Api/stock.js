@@ -2,6 +2,7 @@ import { v4 as createUuid } from "uuid";
 import { buildStockLevels } from "../Domain/stockLevels";
 import { additionSchema, adjustmentSchema, stockQuantitySchema } from "../Domain/stockMovements";
 import { validateInput } from "../Domain/validation";
+import { EVENT_ORDER_SQL } from "./events";
 import { assertSingleProducts, readProducts } from "./products";
 import { insertRecords, listRecords, selectRecords } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
@@ -31,7 +32,7 @@ export const listCarryOverSources = (database, eventId) =>
         database,
         RECORD_TYPES.events,
         `WHERE id <> ? AND EXISTS (SELECT 1 FROM stock_movements WHERE event_id = events.id)
-        ORDER BY date DESC, rowid DESC`,
+        ${EVENT_ORDER_SQL}`,
         [eventId],
     );
 
