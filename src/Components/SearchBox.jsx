@@ -24,7 +24,8 @@ const SearchBox = ({ value, onChange, autoFocus, style }) => {
             enterKeyHint="search"
             autoCapitalize="none"
             autoFocus={autoFocus}
-            value=""
+            // Inside a sheet, `value` is still the old text when clearing remounts the box.
+            value={clearCount === 0 ? value : ""}
             onChange={onChange}
             leading={<Icon name="magnify" />}
             trailing={
