@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Button from "../../Components/Button";
 import Field from "../../Components/Field";
 import ProductRow from "../../Components/ProductRow";
+import RowRemovalGuard from "../../Components/RowRemovalGuard";
 import Stepper from "../../Components/Stepper";
 import { RANGES } from "../../Config/limits";
 import { SPACING } from "../../Config/theme";
@@ -61,6 +62,7 @@ const ComponentsField = ({ singleProducts, value: components, error, onChange })
                     label={t("catalogue.addComponent")}
                     onPress={() => setIsPicking(true)}
                 />
+                <RowRemovalGuard rowCount={components.length} />
             </Field>
             {isPicking && (
                 <ComponentPickerSheet

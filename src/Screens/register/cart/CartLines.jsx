@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import RowRemovalGuard from "../../../Components/RowRemovalGuard";
 import CartLineRow from "./CartLineRow";
 import PriceOverrideSheet from "./PriceOverrideSheet";
 
@@ -14,6 +15,7 @@ const CartLines = ({ lines }) => {
                     onEditPrice={() => setRepricedLine(line)}
                 />
             ))}
+            <RowRemovalGuard rowCount={lines.length} />
             {repricedLine && (
                 <PriceOverrideSheet line={repricedLine} onClose={() => setRepricedLine(null)} />
             )}

@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Divider from "../../../Components/Divider";
 import Keypad from "../../../Components/Keypad";
+import { layout } from "../../../Components/layoutStyles";
 import Sheet from "../../../Components/Sheet";
 import { SIZES } from "../../../Config/theme";
 import { useLocalizer } from "../../../Hooks/useLocalizer";
@@ -15,6 +17,8 @@ import QuickAmountKeys from "./QuickAmountKeys";
 const CartSheet = ({ checkout, onComplete, onClose }) => {
     const { t } = useLocalizer();
     const { pressKeypadKey } = useCartActions();
+    // The sheet never shrinks: removing a line would move "Clear cart" to its remove button.
+    const [minHeight, setMinHeight] = useState(0);
     const footer = (
         <View style={styles.payment}>
             <Divider />
@@ -31,8 +35,13 @@ const CartSheet = ({ checkout, onComplete, onClose }) => {
             footer={footer}
             onClose={onClose}
         >
-            <CartLines lines={checkout.lines} />
-            <CartNotices checkout={checkout} />
+            <View
+                onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+                style={[layout.stack, { minHeight }]}
+            >
+                <CartLines lines={checkout.lines} />
+                <CartNotices checkout={checkout} />
+            </View>
         </Sheet>
     );
 };
