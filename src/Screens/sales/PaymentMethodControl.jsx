@@ -1,4 +1,5 @@
 import { useState } from "react";
+import Dialog from "../../Components/Dialog";
 import ListCard from "../../Components/ListCard";
 import ListRow from "../../Components/ListRow";
 import SectionTitle from "../../Components/SectionTitle";
@@ -14,7 +15,19 @@ const PaymentMethodControl = ({ sale }) => {
     const setPaymentMethod = useSetPaymentMethod();
     const cashlessOn = useSettingsStore(settings => settings.cashlessOn);
     const [wasCashless] = useState(sale.paymentMethod === "cashless");
+    const [unconfirmedMethod, setUnconfirmedMethod] = useState(null);
     const label = t("sales.paymentMethod");
+
+    const closeDialog = () => setUnconfirmedMethod(null);
+    const saveMethod = paymentMethod =>
+        setPaymentMethod.run({ saleId: sale.id, paymentMethod }, closeDialog);
+    const handleChange = paymentMethod => {
+        if (sale.event.status !== "closed") {
+            saveMethod(paymentMethod);
+        } else if (paymentMethod !== sale.paymentMethod) {
+            setUnconfirmedMethod(paymentMethod);
+        }
+    };
 
     if (!cashlessOn && !wasCashless) {
         return null;
@@ -36,8 +49,20 @@ const PaymentMethodControl = ({ sale }) => {
                     label: t(`sales.paymentMethods.${value}`),
                 }))}
                 value={sale.paymentMethod}
-                onChange={paymentMethod => setPaymentMethod.run({ saleId: sale.id, paymentMethod })}
+                onChange={handleChange}
             />
+            {unconfirmedMethod && (
+                <Dialog
+                    title={t("sales.changeMethodTitle", {
+                        method: t(`sales.paymentMethods.${unconfirmedMethod}`),
+                    })}
+                    message={t("sales.changeMethodClosedEvent")}
+                    confirmLabel={t("sales.changeMethodConfirm")}
+                    isBusy={setPaymentMethod.isPending}
+                    onConfirm={() => saveMethod(unconfirmedMethod)}
+                    onClose={closeDialog}
+                />
+            )}
         </>
     );
 };

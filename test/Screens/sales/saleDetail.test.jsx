@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { closeEvent } from "../../../src/Api/events";
 import { CASHLESS_PAYMENT } from "../../../src/Domain/payment";
 import { renderApp } from "../../helpers/app";
 import { setCurrentTime } from "../../helpers/clock";
@@ -90,6 +91,33 @@ describe("the payment method", () => {
         await pressControl("Cash", "radio");
 
         expect(screen.getByRole("radio", { name: "Cash" })).toBeChecked();
+        expect(await listStoredSales(database)).toMatchObject([{ paymentMethod: "cash" }]);
+    });
+});
+
+describe("the payment method in a closed event", () => {
+    let database;
+
+    beforeEach(async () => {
+        const { services, event, book, ...device } = await createSellingDevice();
+        ({ database } = device);
+        await createCompletedSale(database, { event, product: book, payment: CASHLESS_PAYMENT });
+        await closeEvent(database, event.id);
+        await renderApp(services);
+        await pressControl("Sales");
+        await openSaleDetail();
+        await pressControl("Cash", "radio");
+    });
+
+    test("is kept when the confirmation is cancelled", async () => {
+        await pressControl("Cancel");
+
+        expect(await listStoredSales(database)).toMatchObject([{ paymentMethod: "cashless" }]);
+    });
+
+    test("is corrected after a confirmation", async () => {
+        await pressControl("Change method");
+
         expect(await listStoredSales(database)).toMatchObject([{ paymentMethod: "cash" }]);
     });
 });

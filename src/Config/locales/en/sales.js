@@ -16,6 +16,9 @@ export default {
         cash: "Cash",
         cashless: "Cashless",
     },
+    changeMethodTitle: "Change this sale to {{method}}?",
+    changeMethodClosedEvent: "This event is closed. The cash expected in its cash count changes.",
+    changeMethodConfirm: "Change method",
     void: "Void",
     voidTitle: "Void this sale?",
     voidMessage:
