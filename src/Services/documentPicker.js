@@ -9,12 +9,19 @@ import { readUtf8File } from "./utf8File";
 
 const LOCAL_COPY_PATH = `${CachesDirectoryPath}/picked-document`;
 
+const convertError = (functionName, error) =>
+    isNoSpaceError(error)
+        ? new DomainError("DISK_FULL", `${functionName}: ${error.message}`)
+        : error;
+
 /** Reads a local copy, because a provider's stream may have no size and may not be seekable. */
 const readContentUri = async uri => {
     try {
         await copyFile(uri, LOCAL_COPY_PATH);
         assertBackupSize((await stat(LOCAL_COPY_PATH)).size);
         return await readUtf8File(LOCAL_COPY_PATH);
+    } catch (error) {
+        throw convertError("readContentUri", error);
     } finally {
         await unlink(LOCAL_COPY_PATH).catch(noop);
     }
@@ -55,10 +62,7 @@ const saveDocument = async ({ path, fileName, mimeType }) => {
         if (error.code === errorCodes.OPERATION_CANCELED) {
             return "cancelled";
         }
-        if (isNoSpaceError(error)) {
-            throw new DomainError("DISK_FULL", `saveDocument: ${error.message}`);
-        }
-        throw error;
+        throw convertError("saveDocument", error);
     }
 };
 

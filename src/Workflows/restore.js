@@ -39,7 +39,7 @@ export const parseBackupText = async (text, { onProgress = noop } = {}) => {
 const readFileText = async file => {
     assertBackupSize(file.size);
     const text = await file.readText().catch(error => {
-        throw error.code === "BACKUP_REFUSED"
+        throw ["BACKUP_REFUSED", "DISK_FULL"].includes(error.code)
             ? error
             : createRefusal("unreadable", `readText failed: ${error.message}`);
     });

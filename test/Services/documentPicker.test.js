@@ -3,6 +3,10 @@ import { createNativeError, installNativeModules } from "./support/nativeModules
 
 const CONTENT_URI = "content://documents/primary%3ADownload%2Fbackup.json";
 const CANCEL_ERROR = createNativeError("OPERATION_CANCELED", "user canceled the document picker");
+const NO_SPACE_ERROR = createNativeError(
+    "EUNSPECIFIED",
+    "write failed: ENOSPC (No space left on device)",
+);
 const DOCUMENT = { path: "/exports/夏 1.csv", fileName: "夏 1.csv", mimeType: "text/csv" };
 
 const loadAdapter = (platform, files) => {
@@ -101,6 +105,15 @@ describe("pickDocument", () => {
         await expect(readText()).rejects.toMatchObject({ code: "ENOENT" });
     });
 
+    test("readText rejects with DISK_FULL when the Android copy does not fit", async () => {
+        const { documentPicker, nativeFileSystem } = loadAdapter("android");
+        nativeFileSystem.copyFile.mockRejectedValue(NO_SPACE_ERROR);
+
+        const { readText } = await documentPicker.pickDocument();
+
+        await expect(readText()).rejects.toMatchObject({ code: "DISK_FULL" });
+    });
+
     test("resolves to null when cancelled", async () => {
         const { documentPicker, nativeModule } = loadAdapter("ios");
         nativeModule.pick.mockRejectedValue(CANCEL_ERROR);
@@ -158,9 +171,7 @@ describe("a failed saveDocument on android", () => {
 
     test("rejects with DISK_FULL when the destination is full", async () => {
         const { documentPicker, nativeModule } = loadAdapter("android");
-        nativeModule.writeDocuments.mockRejectedValue(
-            createNativeError("EUNSPECIFIED", "write failed: ENOSPC (No space left on device)"),
-        );
+        nativeModule.writeDocuments.mockRejectedValue(NO_SPACE_ERROR);
 
         const result = documentPicker.saveDocument(DOCUMENT);
 

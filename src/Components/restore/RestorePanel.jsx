@@ -9,6 +9,14 @@ import ProgressBar from "../ProgressBar";
 import AutomaticBackupList from "./AutomaticBackupList";
 import ConfirmRestoreDialog from "./ConfirmRestoreDialog";
 
+const describeReadError = ({ code, details }, t) =>
+    code === "DISK_FULL"
+        ? { title: t("backup.noSpaceTitle"), message: t("backup.noSpaceMessage") }
+        : {
+              title: t("backup.notRecognised"),
+              message: t(`backup.causes.${details?.cause ?? "unreadable"}`),
+          };
+
 /** Chooses a backup, validates it, asks, and then runs `restoreAction` with its snapshot. */
 const RestorePanel = ({ restoreAction, currentCounts, confirmMessage, onRestored }) => {
     const { t } = useLocalizer();
@@ -45,11 +53,7 @@ const RestorePanel = ({ restoreAction, currentCounts, confirmMessage, onRestored
                 onSelect={automaticBackup => readBackup.run({ automaticBackup }, setBackup)}
             />
             {readBackup.error && (
-                <Dialog
-                    title={t("backup.notRecognised")}
-                    message={t(`backup.causes.${readBackup.error.details?.cause ?? "unreadable"}`)}
-                    onClose={readBackup.reset}
-                />
+                <Dialog {...describeReadError(readBackup.error, t)} onClose={readBackup.reset} />
             )}
             {backup && (
                 <ConfirmRestoreDialog

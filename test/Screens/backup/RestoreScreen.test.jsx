@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { getRecordCounts } from "../../../src/Api/backup";
+import { DomainError } from "../../../src/Domain/DomainError";
 import { createBackupText, writeAndPruneAutomaticBackups } from "../../../src/Workflows/backup";
 import fixture from "../../fixtures/backup-v1.json";
 import { flushUpdates, renderApp } from "../../helpers/app";
@@ -91,6 +92,19 @@ describe("before confirmation", () => {
 
         expect(await findHeading("File not recognised")).toBeOnTheScreen();
         expect(screen.getByText(cause)).toBeOnTheScreen();
+    });
+
+    test("a file that cannot be read for lack of space asks for free space", async () => {
+        services.documentPicker.pickDocument.mockResolvedValueOnce({
+            size: FIXTURE_TEXT.length,
+            readText: () => Promise.reject(new DomainError("DISK_FULL", "ENOSPC")),
+        });
+        await renderApp(services);
+        await openRestore();
+
+        await pressControl(/Choose a backup file/);
+
+        expect(await findHeading("Not enough space")).toBeOnTheScreen();
     });
 });
 

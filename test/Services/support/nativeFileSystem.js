@@ -72,8 +72,9 @@ export const createNativeFileSystem = (platform, { files = {}, isDiskFull = fals
         appendFile: jest.fn(async (path, base64) =>
             writeText(path, (files[path] ?? "") + decodeBase64(base64)),
         ),
-        copyFile: async (sourcePath, targetPath) =>
+        copyFile: jest.fn(async (sourcePath, targetPath) =>
             writeText(targetPath, readBytes(sourcePath).toString()),
+        ),
         stat: jest.fn(async path => ({ size: readBytes(path).length })),
         readFile: async path => readBytes(path).toString("base64"),
         read: jest.fn(async (path, length, position) => {

@@ -26,6 +26,8 @@ export default {
         tooLarge: "This file is too large. The limit is 64 MB.",
         unreadable: "This is not a Hanpucho backup, or it could not be read.",
     },
+    noSpaceTitle: "Not enough space",
+    noSpaceMessage: "Free up space on this device, then choose the file again.",
     confirmTitle: "Restore this backup?",
     confirmMessage:
         "It replaces all your current data, which is saved as an automatic backup first.",

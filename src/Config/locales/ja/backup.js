@@ -26,6 +26,8 @@ export default {
         tooLarge: "ファイルが大きすぎます。上限は64MBです。",
         unreadable: "はんぷ帳のバックアップではないか、読み込めないファイルです。",
     },
+    noSpaceTitle: "空き容量が足りません",
+    noSpaceMessage: "端末の空き容量を増やしてから、もう一度ファイルを選んでください。",
     confirmTitle: "このバックアップを復元しますか？",
     confirmMessage:
         "今のデータはすべて置き換わります。その前に、今のデータを自動バックアップに保存します。",
