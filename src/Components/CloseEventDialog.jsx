@@ -1,20 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import { useCloseEvent } from "../Hooks/mutations";
-import { useSaveAutomaticBackup } from "../Hooks/useAutomaticBackups";
 import { useLocalizer } from "../Hooks/useLocalizer";
+import { useStartReconciliation } from "../Hooks/useStartReconciliation";
 import CartDiscardNotice from "./CartDiscardNotice";
 import Dialog from "./Dialog";
 
 const CloseEventDialog = ({ event, onClose }) => {
     const { t } = useLocalizer();
-    const navigation = useNavigation();
     const closeEvent = useCloseEvent();
-    const saveAutomaticBackup = useSaveAutomaticBackup();
+    const startReconciliation = useStartReconciliation();
 
     const handleClosed = () => {
         onClose();
-        navigation.navigate("EventReconciliation", { eventId: event.id, isJustClosed: true });
-        saveAutomaticBackup("eventClosed");
+        startReconciliation(event.id);
     };
 
     return (

@@ -20,8 +20,8 @@ const EventsScreen = ({ navigation, route }) => {
     const { t } = useLocalizer();
     const eventsQuery = useEventSummaries();
     const { selectedEvent, openEvent } = useEventStore();
-    const selectAction = useSelectEvent();
-    const openAction = useOpenEvent();
+    const selectEventAction = useSelectEvent();
+    const openEventAction = useOpenEvent();
     // The open sheet or dialog, as `{ name, event }`. With `shouldCreate`, a tab's guidance asked
     // for the form, and saving it returns there for the next step.
     const [overlay, setOverlay] = useState(
@@ -33,7 +33,7 @@ const EventsScreen = ({ navigation, route }) => {
 
     const changeStatus = event => {
         if (openEvent === null) {
-            openAction.run({ eventId: event.id }, showRegister);
+            openEventAction.run({ eventId: event.id }, showRegister);
         } else {
             setOverlay({
                 name: event.id === openEvent.id ? "close" : "switch",
@@ -47,7 +47,7 @@ const EventsScreen = ({ navigation, route }) => {
         <EventCard
             event={event}
             isSelected={event.id === selectedEvent?.id}
-            onSelect={() => selectAction.run(event.id, () => navigation.popTo("Tabs"))}
+            onSelect={() => selectEventAction.run(event.id, () => navigation.popTo("Tabs"))}
             onChangeStatus={() => changeStatus(event)}
             onOpenMenu={() => setOverlay({ name: "menu", event })}
         />

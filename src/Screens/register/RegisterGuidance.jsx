@@ -12,11 +12,11 @@ const RegisterGuidance = () => {
     const { t } = useLocalizer();
     const navigation = useNavigation();
     const { selectedEvent, openEvent } = useEventStore();
-    const selectAction = useSelectEvent();
-    const openAction = useOpenEvent();
+    const selectEventAction = useSelectEvent();
+    const openEventAction = useOpenEvent();
     const commonProps = { illustration: "table", title: t("register.openEventTitle") };
     const eventId = selectedEvent?.id;
-    const openSelectedEvent = () => openAction.run({ eventId });
+    const openSelectedEvent = () => openEventAction.run({ eventId });
 
     if (openEvent !== null) {
         return (
@@ -24,7 +24,7 @@ const RegisterGuidance = () => {
                 {...commonProps}
                 message={t("register.otherEventOpen", { name: openEvent.name })}
                 actionLabel={t("register.switchToOpenEvent")}
-                onAction={() => selectAction.run(openEvent.id)}
+                onAction={() => selectEventAction.run(openEvent.id)}
             />
         );
     }
