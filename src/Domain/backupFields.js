@@ -4,7 +4,7 @@ import { YEN_DENOMINATIONS } from "./cash";
 import { getUtcOffsetMinutes, isIsoDate } from "./dates";
 import { EXPENSE_CATEGORIES } from "./expenses";
 import { countCodePoints, isIntegerInRange } from "./parsing";
-import { HEX_COLOR_PATTERN, isCoverDataUri } from "./products";
+import { HEX_COLOR_PATTERN, isCoverDataUri, PRODUCT_KINDS } from "./products";
 import { PAYMENT_METHODS } from "./sales";
 
 // A field rule is `{ isValid, getDefault, isText }`. Only a field with `getDefault` may be missing,
@@ -68,7 +68,7 @@ export const BACKUP_FIELDS = {
         lowThreshold: addDefault(STOCK_QUANTITY, DEFAULT_SETTINGS.defaultLowThreshold),
         archived: BOOLEAN,
         createdAt: TIMESTAMP,
-        kind: addDefault(createEnumRule(["single", "set"]), "single"),
+        kind: addDefault(createEnumRule(PRODUCT_KINDS), "single"),
         ageRestricted: addDefault(BOOLEAN, false),
     },
     covers: { id: ID, productId: ID, dataUri: createRule(isCoverDataUri) },

@@ -1,10 +1,12 @@
 import sumBy from "lodash/sumBy";
 import { array, number, object } from "yup";
 import { MAX_LENGTH, RANGES } from "../Config/limits";
+import { calculateCountDifference } from "./counts";
 import {
     createIntegerSchema,
     createOptionalIntegerSchema,
     createOptionalTextSchema,
+    signSchema,
 } from "./validation";
 
 export const YEN_DENOMINATIONS = [10000, 5000, 2000, 1000, 500, 100, 50, 10, 5, 1];
@@ -20,7 +22,7 @@ export const getCashCountRange = denomination =>
     denomination === UNIT_DENOMINATION ? RANGES.amount : RANGES.denominationCount;
 
 export const cashMovementSchema = object({
-    sign: number().oneOf([-1, 1]).required(),
+    sign: signSchema,
     amount: createIntegerSchema(RANGES.positiveAmount),
     note: createOptionalTextSchema(MAX_LENGTH.note),
 });
@@ -41,7 +43,6 @@ export const cashCountSchema = object({
 export const calculateCountedAmount = entries =>
     entries.length === 0 ? null : sumBy(entries, entry => entry.denomination * entry.quantity);
 
-/** `difference` is counted − expected: positive is over, negative is short, null is not counted. */
 export const buildCashBalance = ({ openingCashAmount, cashRevenue, cashMovements, cashCounts }) => {
     const movementAmount = sumBy(cashMovements, movement => movement.amount);
     const expectedAmount = openingCashAmount + cashRevenue + movementAmount;
@@ -54,17 +55,6 @@ export const buildCashBalance = ({ openingCashAmount, cashRevenue, cashMovements
         movementAmount,
         expectedAmount,
         countedAmount,
-        difference: countedAmount === null ? null : countedAmount - expectedAmount,
+        difference: calculateCountDifference(countedAmount, expectedAmount),
     };
-};
-
-/** Classifies the difference of a cash or stock count. */
-export const getCountStatus = difference => {
-    if (difference === null) {
-        return "notCounted";
-    }
-    if (difference === 0) {
-        return "matching";
-    }
-    return difference > 0 ? "over" : "short";
 };

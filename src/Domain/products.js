@@ -7,6 +7,7 @@ import { TAG_COLORS } from "../Config/theme";
 import { DomainError } from "./DomainError";
 import { createIntegerSchema, createOptionalTextSchema, createTextSchema } from "./validation";
 
+export const PRODUCT_KINDS = ["single", "set"];
 export const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 const IMAGE_DATA_URI_PREFIX = /^data:image\/[a-z]+;base64,/;
 
@@ -22,7 +23,7 @@ export const productSchema = object({
     color: string().required().matches(HEX_COLOR_PATTERN),
     lowThreshold: createIntegerSchema(RANGES.stockQuantity),
     ageRestricted: boolean().default(false),
-    kind: string().oneOf(["single", "set"]).default("single"),
+    kind: string().oneOf(PRODUCT_KINDS).default("single"),
     components: array(componentSchema)
         .default([])
         .when("kind", {

@@ -4,6 +4,7 @@ import sumBy from "lodash/sumBy";
 import { buildCashBalance } from "./cash";
 import { groupBy, indexBy } from "./collections";
 import { buildConsignors, calculateOwedAmount } from "./consignments";
+import { calculateCountDifference } from "./counts";
 import { calculateRatio, calculateSellThrough } from "./ratios";
 import { sumSalesByDay, sumSalesByHour } from "./salesByTime";
 import { buildStockLevels, getStockedCount } from "./stockLevels";
@@ -104,7 +105,7 @@ const buildStockCounts = (stockLevels, storedCounts) => {
         )
         .map(({ product, remainingCount }) => {
             const countedQuantity = countsByProductId.get(product.id)?.quantity ?? null;
-            const difference = countedQuantity === null ? null : countedQuantity - remainingCount;
+            const difference = calculateCountDifference(countedQuantity, remainingCount);
             return { product, remainingCount, countedQuantity, difference };
         });
 };

@@ -1,10 +1,11 @@
-import { array, number, object, string } from "yup";
+import { array, object, string } from "yup";
 import { MAX_LENGTH, RANGES } from "../Config/limits";
 import {
     createIntegerSchema,
     createOptionalIntegerSchema,
     createOptionalTextSchema,
     createTextSchema,
+    signSchema,
 } from "./validation";
 
 export const stockQuantitySchema = object({
@@ -16,9 +17,8 @@ export const additionSchema = object({
     note: createOptionalTextSchema(MAX_LENGTH.note),
 });
 
-/** The sign is a field of its own because the iOS number pad has no minus key. */
 export const adjustmentSchema = object({
-    sign: number().oneOf([-1, 1]).required(),
+    sign: signSchema,
     quantity: createIntegerSchema(RANGES.stockChange),
     note: createTextSchema(MAX_LENGTH.note, "reasonRequired"),
 });

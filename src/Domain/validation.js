@@ -1,4 +1,4 @@
-import { mixed, string, ValidationError } from "yup";
+import { mixed, number, string, ValidationError } from "yup";
 import { DomainError } from "./DomainError";
 import { formatCount } from "./formatting";
 import { countCodePoints, isIntegerInRange, parseInteger, sanitizeText } from "./parsing";
@@ -58,6 +58,9 @@ export const createIntegerSchema = range =>
         createRangeMessage(range),
         value => !isBlank(value),
     );
+
+/** The sign is a field of its own because the iOS number pad has no minus key. */
+export const signSchema = number().oneOf([-1, 1]).required();
 
 /** Returns `input` cast by `schema`, without unknown keys, or throws INVALID_INPUT. */
 export const validateInput = (schema, input) => {

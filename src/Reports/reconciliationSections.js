@@ -1,4 +1,4 @@
-import { getCountStatus } from "../Domain/cash";
+import { getCountStatus } from "../Domain/counts";
 import { sumExpensesByCategory } from "../Domain/expenses";
 import { formatCount, formatSignedCount } from "../Domain/formatting";
 import { createRow, translateColumns } from "./salesSections";

@@ -4,7 +4,7 @@ import { layout } from "../../Components/layoutStyles";
 import Note from "../../Components/Note";
 import Typography from "../../Components/Typography";
 import { SPACING, TONES } from "../../Config/theme";
-import { getCountStatus } from "../../Domain/cash";
+import { calculateCountDifference, getCountStatus } from "../../Domain/counts";
 import { NO_VALUE } from "../../Domain/formatting";
 import { useLayout } from "../../Hooks/useLayout";
 import { useLocalizer } from "../../Hooks/useLocalizer";
@@ -18,7 +18,8 @@ const CashBalanceCard = ({
     const { t, formatAmount } = useLocalizer();
     const { isNarrow, isShort } = useLayout();
     const isCounted = countedAmount !== null;
-    const status = getCountStatus(isCounted ? countedAmount - expectedAmount : null);
+    const difference = calculateCountDifference(countedAmount, expectedAmount);
+    const status = getCountStatus(difference);
     const figures = [
         { label: t("reconciliation.expected"), value: formatAmount(expectedAmount) },
         {
@@ -28,7 +29,7 @@ const CashBalanceCard = ({
         },
         {
             label: t(`reconciliation.countStatus.${status}`),
-            value: isCounted ? formatAmount(Math.abs(countedAmount - expectedAmount)) : NO_VALUE,
+            value: isCounted ? formatAmount(Math.abs(difference)) : NO_VALUE,
             color: isCounted ? TONES[COUNT_STATUS_TONES[status]].foreground : undefined,
             align: "right",
         },

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import ListCard from "../../Components/ListCard";
 import ListRow from "../../Components/ListRow";
-import { getCountStatus } from "../../Domain/cash";
+import { getCountStatus } from "../../Domain/counts";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { COUNT_STATUS_TONES } from "./countTones";
 

@@ -6,7 +6,7 @@ import Note from "../../Components/Note";
 import ProductCountRow from "../../Components/ProductCountRow";
 import { RANGES } from "../../Config/limits";
 import { SPACING } from "../../Config/theme";
-import { getCountStatus } from "../../Domain/cash";
+import { calculateCountDifference, getCountStatus } from "../../Domain/counts";
 import { formatCount, formatSignedCount } from "../../Domain/formatting";
 import { isIntegerInRange, parseInteger } from "../../Domain/parsing";
 import { useLocalizer } from "../../Hooks/useLocalizer";
@@ -15,9 +15,10 @@ import { COUNT_STATUS_TONES } from "./countTones";
 const StockCountRow = ({ product, remainingCount, field, onAdjust }) => {
     const { t } = useLocalizer();
     const quantity = parseInteger(field.value);
-    const difference = isIntegerInRange(quantity, RANGES.stockQuantity)
-        ? quantity - remainingCount
-        : null;
+    const difference = calculateCountDifference(
+        isIntegerInRange(quantity, RANGES.stockQuantity) ? quantity : null,
+        remainingCount,
+    );
     const status = getCountStatus(difference);
     const isMismatch = status === "over" || status === "short";
     const details = (
