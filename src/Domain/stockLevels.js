@@ -87,10 +87,3 @@ export const getStockStatus = ({ hasCount, remainingCount, product }) => {
     }
     return remainingCount < product.lowThreshold ? "low" : "inStock";
 };
-
-/** The "Brought" filter of Stock keeps an unstocked product once it is sold, to show its count. */
-export const isBrought = ({ hasMovements, soldCount }) => hasMovements || soldCount > 0;
-
-/** The "Brought" filter is offered only when part of the catalogue is stocked. */
-export const isPartlyStocked = stockLevels =>
-    stockLevels.some(level => level.hasMovements) && !stockLevels.every(isBrought);

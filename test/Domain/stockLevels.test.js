@@ -1,9 +1,5 @@
-import {
-    buildStockLevels,
-    getStockStatus,
-    isPartlyStocked,
-    NO_MOVEMENTS,
-} from "../../src/Domain/stockLevels";
+import { applyBroughtFilter, isBroughtInStock } from "../../src/Domain/stockFilters";
+import { buildStockLevels, getStockStatus, NO_MOVEMENTS } from "../../src/Domain/stockLevels";
 import { buildProduct, buildSet } from "./support/products";
 
 const SINGLES = [buildProduct("A"), buildProduct("B")];
@@ -65,6 +61,10 @@ test.each([
     [{}, false],
     [{ A: 5 }, true],
     [{ A: 5, B: 5 }, false],
-])("isPartlyStocked for A and B with the stock %j is %p", (broughtCountsById, expected) => {
-    expect(isPartlyStocked(buildLevels(SINGLES, broughtCountsById))).toBe(expected);
+])("hasBroughtFilter for A and B with the stock %j is %p", (broughtCountsById, expected) => {
+    const stockLevels = buildLevels(SINGLES, broughtCountsById);
+
+    const { hasBroughtFilter } = applyBroughtFilter(stockLevels, { isBrought: isBroughtInStock });
+
+    expect(hasBroughtFilter).toBe(expected);
 });

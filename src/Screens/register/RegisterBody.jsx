@@ -5,6 +5,7 @@ import SearchBox from "../../Components/SearchBox";
 import { SPACING } from "../../Config/theme";
 import { listCategories } from "../../Domain/products";
 import { matchesSearchText } from "../../Domain/search";
+import { applyBroughtFilter, isBroughtInRegister } from "../../Domain/stockFilters";
 import { useLayout } from "../../Hooks/useLayout";
 import Cart from "./cart/Cart";
 import FilterChips from "./FilterChips";
@@ -16,16 +17,16 @@ const RegisterBody = ({ event, stockLevels, searchText, onSearch }) => {
     const [chosenCategory, setChosenCategory] = useState(null);
 
     const activeLevels = stockLevels.filter(level => !level.product.archived);
-    // Unlike in Stock, a sale does not count as brought: it would move the tiles while selling.
-    const broughtLevels = activeLevels.filter(level => level.hasMovements);
-    const hasBroughtFilter = broughtLevels.length > 0 && broughtLevels.length < activeLevels.length;
-    const offeredLevels = hasBroughtFilter && event.broughtFilterOn ? broughtLevels : activeLevels;
-    const categories = listCategories(offeredLevels.map(level => level.product));
+    const { hasBroughtFilter, filteredLevels } = applyBroughtFilter(activeLevels, {
+        isBrought: isBroughtInRegister,
+        isOn: event.broughtFilterOn,
+    });
+    const categories = listCategories(filteredLevels.map(level => level.product));
     const category = categories.includes(chosenCategory) ? chosenCategory : null;
     // A search covers the whole catalogue, since it replaces the chips.
     const visibleLevels =
         searchText === null
-            ? offeredLevels.filter(
+            ? filteredLevels.filter(
                   ({ product }) => category === null || product.category === category,
               )
             : activeLevels.filter(({ product }) => matchesSearchText(product, searchText));
@@ -53,7 +54,7 @@ const RegisterBody = ({ event, stockLevels, searchText, onSearch }) => {
                     filterKey={searchText ?? category}
                     event={event}
                     stockLevels={visibleLevels}
-                    productCount={offeredLevels.length}
+                    productCount={filteredLevels.length}
                 />
             </View>
             <Cart eventId={event.id} stockLevels={stockLevels} paneWidth={paneWidth} />

@@ -7,7 +7,7 @@ import NoSearchResults from "../../Components/NoSearchResults";
 import SearchBox from "../../Components/SearchBox";
 import { formatLineSummary } from "../../Domain/formatting";
 import { matchesSearchText } from "../../Domain/search";
-import { isBrought, isPartlyStocked } from "../../Domain/stockLevels";
+import { applyBroughtFilter, isBroughtInStock } from "../../Domain/stockFilters";
 import CarryOverOffer from "./CarryOverOffer";
 import StockCard from "./StockCard";
 import StockSheets from "./StockSheets";
@@ -17,10 +17,13 @@ const StockList = ({ event, stockLevels, levelsByProductId }) => {
     // The open sheet, as `{ name, productId }`.
     const [sheet, setSheet] = useState(null);
 
-    const hasBroughtFilter = isPartlyStocked(stockLevels);
-    const visibleLevels = stockLevels
-        .filter(level => !(hasBroughtFilter && event.broughtFilterOn) || isBrought(level))
-        .filter(level => matchesSearchText(level.product, searchText));
+    const { hasBroughtFilter, filteredLevels } = applyBroughtFilter(stockLevels, {
+        isBrought: isBroughtInStock,
+        isOn: event.broughtFilterOn,
+    });
+    const visibleLevels = filteredLevels.filter(level =>
+        matchesSearchText(level.product, searchText),
+    );
 
     const describeComponents = ({ components }) =>
         formatLineSummary(
