@@ -2,16 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../Config/theme";
+import { FLASH_LIST_OPTIONS } from "./flashListOptions";
 import { layout } from "./layoutStyles";
-
-export const FLASH_LIST_OPTIONS = {
-    // By default FlashList scrolls to keep a row in view, which would hide rows inserted above it.
-    maintainVisibleContentPosition: { disabled: true },
-    // About one row of tiles beyond each edge, so that a list has less to mount when it opens.
-    drawDistance: 160,
-    // Each batch of rows costs a layout pass, and the default batch is two rows.
-    overrideProps: { initialDrawBatchSize: 12 },
-};
 
 /** A screen's virtualised list. `renderItem` receives the item and its index. */
 const ListPage = ({

@@ -25,7 +25,8 @@ import { updateSettings } from "../Api/settings";
 import { addStock, adjustStock, setBroughtCount, setBroughtCounts } from "../Api/stock";
 import { adjustStockToCount, saveStockCounts } from "../Api/stockCounts";
 import { clearLastSale } from "../Stores/cartStore";
-import { useAction, useRefreshAfterWrite } from "./useAction";
+import { useAction } from "./useAction";
+import { useRefreshAfterWrite } from "./useRefreshAfterWrite";
 import { useServices } from "./useServices";
 
 /** The mutation key of every write that changes the contents of a backup. */

@@ -1,7 +1,6 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import noop from "lodash/noop";
 import { useRef } from "react";
-import { refreshRecords, refreshSharedState } from "./queryClient";
 import { useReportError } from "./useFeedback";
 
 /**
@@ -33,10 +32,4 @@ export const useAction = ({ fallbackErrorCode, ...options }) => {
     };
 
     return { run, isPending, variables, error, reset };
-};
-
-/** Returns a function that brings the stores and the visible screen up to date after a write. */
-export const useRefreshAfterWrite = () => {
-    const queryClient = useQueryClient();
-    return () => Promise.all([refreshSharedState(queryClient), refreshRecords(queryClient)]);
 };

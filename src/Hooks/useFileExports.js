@@ -1,7 +1,7 @@
 import { showToast } from "../Stores/toastStore";
 import { exportBackup } from "../Workflows/backup";
 import { exportConsignorStatement, exportReport } from "../Workflows/exportReport";
-import { useRefreshAfterWrite } from "./useAction";
+import { useRefreshAfterWrite } from "./useRefreshAfterWrite";
 import { useWorkflow } from "./useWorkflow";
 
 const EXPORT_OPTIONS = {

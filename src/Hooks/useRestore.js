@@ -2,9 +2,9 @@ import { useQueryClient } from "@tanstack/react-query";
 import { clearLastSale } from "../Stores/cartStore";
 import { readBackup, rebuildDatabase, restoreBackup } from "../Workflows/restore";
 import { COVERS_KEY } from "./queryClient";
-import { useRefreshAfterWrite } from "./useAction";
 import { useBackupWriterOptions } from "./useAutomaticBackups";
 import { usePlayFeedback } from "./useFeedback";
+import { useRefreshAfterWrite } from "./useRefreshAfterWrite";
 import { useWorkflow } from "./useWorkflow";
 
 /** Its `error` is shown by the caller, in a dialog that names the cause. */

@@ -1,7 +1,7 @@
 import { calculateOwedAmount } from "../Domain/consignments";
 import { formatCount, formatSignedCount } from "../Domain/formatting";
 import { formatEventCaption } from "./salesDocument";
-import { createRow } from "./salesSections";
+import { createRow } from "./sections";
 
 /** Returns the `{ label, value }` counts of one consigned product. */
 export const buildConsignmentCounts = (stockLevel, { t }) => [

@@ -1,7 +1,7 @@
 import { getCountStatus } from "../Domain/counts";
 import { sumExpensesByCategory } from "../Domain/expenses";
 import { formatCount, formatSignedCount } from "../Domain/formatting";
-import { createRow, translateColumns } from "./salesSections";
+import { createRow, translateColumns } from "./sections";
 
 export const buildProfitSection = (report, { t, formatAmount }) => {
     if (!report.hasCosts) {

@@ -1,7 +1,7 @@
 import sum from "lodash/sum";
 import unzip from "lodash/unzip";
 import getStringWidth from "string-width";
-import { createRow } from "./salesSections";
+import { createRow } from "./sections";
 
 // Widths are display columns, in which a full-width character counts as 2.
 export const LINE_WIDTH = 64;

@@ -1,6 +1,6 @@
 import times from "lodash/times";
 import { renderHtml } from "../../src/Reports/html";
-import { createRow } from "../../src/Reports/salesSections";
+import { createRow } from "../../src/Reports/sections";
 import { LONG_JAPANESE_NAME } from "../helpers/reports";
 import { createSingleSaleDocument } from "./support/documents";
 

@@ -1,5 +1,5 @@
 import getDisplayWidth from "string-width";
-import { createRow } from "../../src/Reports/salesSections";
+import { createRow } from "../../src/Reports/sections";
 import { renderText } from "../../src/Reports/text";
 import { createTestDatabase } from "../helpers/database";
 import { createCompletedSale, createStockedProduct } from "../helpers/factories";

@@ -1,6 +1,6 @@
 import { formatCount, NO_VALUE } from "../../Domain/formatting";
 import { useLocalizer } from "../../Hooks/useLocalizer";
-import { createRow } from "../../Reports/salesSections";
+import { createRow } from "../../Reports/sections";
 import Dialog from "../Dialog";
 import Notice from "../Notice";
 import ProgressBar from "../ProgressBar";

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { FLASH_LIST_OPTIONS } from "../../Components/ListPage";
+import { FLASH_LIST_OPTIONS } from "../../Components/flashListOptions";
 import NoSearchResults from "../../Components/NoSearchResults";
 import { useLayout } from "../../Hooks/useLayout";
 import EventActions from "./EventActions";
