@@ -6,9 +6,7 @@ import { layout } from "./layoutStyles";
 import TouchTarget from "./TouchTarget";
 import Typography from "./Typography";
 
-/**
- * `role` is "radio" for one of several, "checkbox" for a toggle, or "button" without `isSelected`.
- */
+/** `role` is "radio" for one of several, or "checkbox" for a toggle. */
 const Chip = ({ label, icon, role = "radio", isSelected, isSmall = false, ...touchProps }) => {
     const styles = useStyles();
     const color = isSelected ? "onPrimary" : "onSurface";

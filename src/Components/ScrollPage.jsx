@@ -4,7 +4,7 @@ import { SPACING } from "../Config/theme";
 import { layout } from "./layoutStyles";
 
 /** A screen's scrolling column of cards. */
-const ScrollPage = ({ children, ...scrollProps }) => {
+const ScrollPage = ({ children }) => {
     const insets = useSafeAreaInsets();
     return (
         <ScrollView
@@ -14,7 +14,6 @@ const ScrollPage = ({ children, ...scrollProps }) => {
                 styles.content,
                 { paddingBottom: insets.bottom + SPACING.lg },
             ]}
-            {...scrollProps}
         >
             {children}
         </ScrollView>
