@@ -3,7 +3,7 @@ import noop from "lodash/noop";
 import { EMPTY_CART } from "../Domain/cart";
 import { getAppState, updateAppState } from "./appState";
 import { saveCart } from "./cart";
-import { countRecords, insertRecords, listRowIdRanges, selectRecords } from "./records";
+import { countRecords, insertRecords, listRowIdRanges, listRecordsByClause } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 import { getSettings, saveSettings } from "./settings";
 
@@ -24,7 +24,7 @@ export const getSnapshot = (database, { onProgress = noop } = {}) =>
         for (const [index, { typeName, range }] of pages.entries()) {
             const clause = "WHERE rowid BETWEEN ? AND ? ORDER BY rowid";
             snapshot[typeName].push(
-                ...(await selectRecords(executor, RECORD_TYPES[typeName], clause, range)),
+                ...(await listRecordsByClause(executor, RECORD_TYPES[typeName], clause, range)),
             );
             onProgress((index + 1) / pages.length);
         }

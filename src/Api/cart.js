@@ -15,7 +15,7 @@ export const saveCart = (executor, cart) => updateAppState(executor, { cart: ser
 
 const CART_STATE_KEY = "cartState";
 
-const getCachedCartState = async executor => {
+const readCachedCartState = async executor => {
     if (!executor.readCache.has(CART_STATE_KEY)) {
         executor.readCache.set(CART_STATE_KEY, await getCartState(executor));
     }
@@ -23,12 +23,12 @@ const getCachedCartState = async executor => {
 };
 
 /** Reads the cart ahead, so that the next updateCart sends only its write. */
-export const prefetchCart = database => database.runExclusive(getCachedCartState);
+export const prefetchCart = database => database.runExclusive(readCachedCartState);
 
 /** Applies `operation` to the latest committed cart in one write, and returns the new cart. */
 export const updateCart = (database, operation) =>
     database.runExclusive(async executor => {
-        const { cart, openEventId } = await getCachedCartState(executor);
+        const { cart, openEventId } = await readCachedCartState(executor);
         if (openEventId === null) {
             throw new DomainError("EVENT_NOT_OPEN", 'updateCart: no event has status "open"');
         }

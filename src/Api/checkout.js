@@ -5,7 +5,7 @@ import { indexBy } from "../Domain/collections";
 import { getUtcOffsetMinutes } from "../Domain/dates";
 import { DomainError } from "../Domain/DomainError";
 import { getCartState, saveCart } from "./cart";
-import { createPlaceholders, insertRecords, selectRecords } from "./records";
+import { createPlaceholders, insertRecords, listRecordsByClause } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 import { readSale, voidSale } from "./sales";
 
@@ -20,10 +20,15 @@ const getCartOfOpenEvent = async (transaction, eventId) => {
     return cart;
 };
 
-const getCartProducts = async (transaction, cart) => {
+const getCartProductsById = async (transaction, cart) => {
     const productIds = cart.lines.map(line => line.productId);
     const clause = `WHERE archived = 0 AND id IN (${createPlaceholders(productIds)})`;
-    const products = await selectRecords(transaction, RECORD_TYPES.products, clause, productIds);
+    const products = await listRecordsByClause(
+        transaction,
+        RECORD_TYPES.products,
+        clause,
+        productIds,
+    );
     return indexBy(products, product => product.id);
 };
 
@@ -96,7 +101,7 @@ export const completeSale = (database, { eventId, expectedTotal, startAtExact = 
         if (cart.lines.length === 0) {
             return null;
         }
-        const productsById = await getCartProducts(transaction, cart);
+        const productsById = await getCartProductsById(transaction, cart);
         const checkout = calculateCheckout(cart, { productsById, startAtExact });
         assertCompletable(checkout, expectedTotal);
         const sale = await insertSale(transaction, { eventId, checkout });

@@ -11,7 +11,7 @@ import {
     getRecord,
     hasRecords,
     insertRecords,
-    selectRecords,
+    listRecordsByClause,
     updateRecord,
 } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
@@ -33,10 +33,10 @@ const DEPENDENT_TYPE_NAMES = [
 export const getEvent = (executor, eventId) => getRecord(executor, EVENTS, eventId);
 
 /** Returns the events, the latest date first. */
-export const listEvents = executor => selectRecords(executor, EVENTS, EVENT_ORDER_SQL);
+export const listEvents = executor => listRecordsByClause(executor, EVENTS, EVENT_ORDER_SQL);
 
 export const findOpenEvent = async executor =>
-    (await selectRecords(executor, EVENTS, "WHERE status = 'open'"))[0] ?? null;
+    (await listRecordsByClause(executor, EVENTS, "WHERE status = 'open'"))[0] ?? null;
 
 /** Returns each event with the `grossTotal` and `saleCount` of its completed sales. */
 export const listEventSummaries = database =>

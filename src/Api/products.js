@@ -13,14 +13,15 @@ import {
     hasRecords,
     insertRecords,
     listRecords,
+    MAX_SQL_VARIABLE_COUNT,
     updateRecord,
 } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 import { archiveEmptySets, listContainingSets, replaceSetComponents } from "./setComponents";
 
 const PRODUCTS = RECORD_TYPES.products;
-/** Each product binds two of a statement's 999 variables. */
-const REORDER_BATCH_SIZE = 400;
+/** Each product binds two variables. */
+const REORDER_BATCH_SIZE = Math.floor(MAX_SQL_VARIABLE_COUNT / 2);
 
 export const getProduct = (executor, productId) => getRecord(executor, PRODUCTS, productId);
 
@@ -45,13 +46,16 @@ export const readProducts = async executor => {
 export const listProducts = database => database.runExclusive(readProducts);
 
 /** `hasSales` includes voided sales and sales inside a set. */
-export const getProductUsage = async (executor, productId) => ({
+const readProductUsage = async (executor, productId) => ({
     hasSales:
         (await hasRecords(executor, RECORD_TYPES.saleLines, { productId })) ||
         (await hasRecords(executor, RECORD_TYPES.saleLineComponents, { productId })),
     hasMovements: await hasRecords(executor, RECORD_TYPES.stockMovements, { productId }),
     containingSets: await listContainingSets(executor, productId),
 });
+
+export const getProductUsage = (database, productId) =>
+    database.runExclusive(executor => readProductUsage(executor, productId));
 
 /** Throws unless each of `productIds` is a single product: a set has no stock of its own. */
 export const assertSingleProducts = async (executor, productIds) => {
@@ -90,7 +94,7 @@ export const createProduct = (database, { coverDataUri = null, ...input }) =>
     });
 
 const prepareKindChange = async (transaction, productId) => {
-    const { hasSales, hasMovements, containingSets } = await getProductUsage(
+    const { hasSales, hasMovements, containingSets } = await readProductUsage(
         transaction,
         productId,
     );
@@ -174,7 +178,7 @@ export const unarchiveProduct = (database, productId) =>
  */
 export const deleteProduct = (database, productId) =>
     database.runTransaction(async transaction => {
-        if ((await getProductUsage(transaction, productId)).hasSales) {
+        if ((await readProductUsage(transaction, productId)).hasSales) {
             throw new DomainError(
                 "PRODUCT_HAS_SALES",
                 `deleteProduct: product ${productId} has sale lines`,

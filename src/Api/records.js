@@ -3,8 +3,10 @@ import snakeCase from "lodash/snakeCase";
 import { DomainError } from "../Domain/DomainError";
 
 // In the Api, `executor` is either the database or the argument of one of its callbacks.
+// get* returns one value, find* one value or null, and list* an array. read* sends several
+// statements, so it must run inside a runExclusive or runTransaction callback.
 
-const MAX_SQL_VARIABLE_COUNT = 999;
+export const MAX_SQL_VARIABLE_COUNT = 999;
 
 const convertToSqlValue = value => (typeof value === "boolean" ? Number(value) : value);
 
@@ -29,7 +31,7 @@ export const decodeRows = ({ booleanFields }, rows) => {
     return rows;
 };
 
-export const selectRecords = async (executor, recordType, clause, parameters) => {
+export const listRecordsByClause = async (executor, recordType, clause, parameters) => {
     const sql = `SELECT ${recordType.selectList} FROM ${recordType.table} ${clause}`;
     return decodeRows(recordType, await executor.executeSql(sql, parameters));
 };
@@ -37,11 +39,16 @@ export const selectRecords = async (executor, recordType, clause, parameters) =>
 /** Returns the records that match `valuesByField` (see createFilter), in insertion order. */
 export const listRecords = (executor, recordType, valuesByField = {}) => {
     const { condition, parameters } = createFilter(valuesByField);
-    return selectRecords(executor, recordType, `WHERE ${condition} ORDER BY rowid`, parameters);
+    return listRecordsByClause(
+        executor,
+        recordType,
+        `WHERE ${condition} ORDER BY rowid`,
+        parameters,
+    );
 };
 
 export const getRecord = async (executor, recordType, id) => {
-    const [record] = await selectRecords(executor, recordType, "WHERE id = ?", [id]);
+    const [record] = await listRecordsByClause(executor, recordType, "WHERE id = ?", [id]);
     if (record === undefined) {
         throw new DomainError("NOT_FOUND", `getRecord: ${recordType.table} has no id ${id}`);
     }

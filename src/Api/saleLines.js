@@ -4,7 +4,7 @@ import { LOCAL_SECONDS_SQL } from "./totals";
 
 // An export row is one sale line with the ten CSV columns. A null `eventId` means all events.
 
-const selectExportRows = (executor, { condition, parameters }, limitClause = "") =>
+const listExportRows = (executor, { condition, parameters }, limitClause = "") =>
     executor.executeSql(
         `SELECT events.name AS event,
             date(${LOCAL_SECONDS_SQL}, 'unixepoch') AS date,
@@ -33,17 +33,17 @@ export const getExportRowPreview = (database, { eventId, limit }) =>
         const filter = { condition, parameters: [...parameters, limit] };
         return {
             rowCount,
-            rows: await selectExportRows(executor, filter, "LIMIT CAST(? AS INTEGER)"),
+            rows: await listExportRows(executor, filter, "LIMIT CAST(? AS INTEGER)"),
         };
     });
 
 /** Calls `onPage(rows, progress)` for each page of one snapshot, the oldest sale first. */
-export const readExportRows = (database, { eventId, onPage }) =>
+export const forEachExportPage = (database, { eventId, onPage }) =>
     database.runExclusive(async executor => {
         const { condition, parameters } = createFilter({ eventId });
         const ranges = await listRowIdRanges(executor, RECORD_TYPES.sales, { eventId });
         for (const [index, range] of ranges.entries()) {
-            const rows = await selectExportRows(executor, {
+            const rows = await listExportRows(executor, {
                 condition: `${condition} AND sales.rowid BETWEEN ? AND ?`,
                 parameters: [...parameters, ...range],
             });

@@ -4,7 +4,7 @@ import { additionSchema, adjustmentSchema, stockQuantitySchema } from "../Domain
 import { validateInput } from "../Domain/validation";
 import { EVENT_ORDER_SQL } from "./events";
 import { assertSingleProducts, readProducts } from "./products";
-import { insertRecords, listRecords, selectRecords } from "./records";
+import { insertRecords, listRecords, listRecordsByClause } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 import { listMovementTotals, listSaleTotals } from "./totals";
 
@@ -28,7 +28,7 @@ export const listStockMovements = async (database, { eventId, productId }) =>
 
 /** Returns the other events that have stock movements, the latest date first. */
 export const listCarryOverSources = (database, eventId) =>
-    selectRecords(
+    listRecordsByClause(
         database,
         RECORD_TYPES.events,
         `WHERE id <> ? AND EXISTS (SELECT 1 FROM stock_movements WHERE event_id = events.id)

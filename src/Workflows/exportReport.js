@@ -1,6 +1,6 @@
 import noop from "lodash/noop";
 import { getReport } from "../Api/reports";
-import { readExportRows } from "../Api/saleLines";
+import { forEachExportPage } from "../Api/saleLines";
 import { getTodayIsoDate } from "../Domain/dates";
 import { buildConsignorStatement } from "../Reports/consignorStatement";
 import { CSV_HEADER, formatCsvRows } from "../Reports/csv";
@@ -13,7 +13,7 @@ const FILE_EXTENSIONS = { csv: "csv", text: "txt", pdf: "pdf" };
 
 export const buildCsv = async ({ database }, { eventId, onProgress = noop }) => {
     const parts = [CSV_HEADER];
-    await readExportRows(database, {
+    await forEachExportPage(database, {
         eventId,
         onPage: (rows, progress) => {
             parts.push(formatCsvRows(rows));

@@ -1,5 +1,5 @@
 import { updateProduct } from "../../src/Api/products";
-import { getExportRowPreview, readExportRows } from "../../src/Api/saleLines";
+import { getExportRowPreview, forEachExportPage } from "../../src/Api/saleLines";
 import { voidSale } from "../../src/Api/sales";
 import { setCurrentTime, setDeviceUtcOffset } from "../helpers/clock";
 import {
@@ -13,7 +13,7 @@ let database, event, product, sale;
 
 const listExportRows = async (eventId = event.id) => {
     const rows = [];
-    await readExportRows(database, { eventId, onPage: pageRows => rows.push(...pageRows) });
+    await forEachExportPage(database, { eventId, onPage: pageRows => rows.push(...pageRows) });
     return rows;
 };
 
