@@ -11,7 +11,7 @@ const BackupSheet = ({ onClose }) => {
     return (
         <Sheet
             title={t("backup.title")}
-            footer={<DeliveryButtons action={exportBackup} onDelivered={onClose} />}
+            footer={<DeliveryButtons action={exportBackup} onFinish={onClose} />}
             onClose={onClose}
         >
             <Typography color="onSurfaceVariant">{t("backup.description")}</Typography>

@@ -4,7 +4,7 @@ import { SPACING } from "../Config/theme";
 import { createThemedStyles } from "../Hooks/useTheme";
 import { layout } from "./layoutStyles";
 
-/** Holds a stack screen's main action under the thumb. */
+/** Holds a stack screen's main action at the bottom of the screen. */
 const BottomBar = ({ children }) => {
     const styles = useStyles();
     const { bottom, left, right } = useSafeAreaInsets();

@@ -11,7 +11,7 @@ const DESTINATIONS = [
 ];
 
 /** "Save to files" and "Share" for a useFileExports `action`, which receives `parameters`. */
-const DeliveryButtons = ({ action, parameters, isDisabled = false, onDelivered }) => {
+const DeliveryButtons = ({ action, parameters, isDisabled = false, onFinish }) => {
     const { t } = useLocalizer();
     const { isNarrow } = useLayout();
     return (
@@ -28,7 +28,7 @@ const DeliveryButtons = ({ action, parameters, isDisabled = false, onDelivered }
                         label={t(`export.${destination}`)}
                         isDisabled={isDisabled}
                         isBusy={action.isPending && action.variables.destination === destination}
-                        onPress={() => action.run({ ...parameters, destination }, onDelivered)}
+                        onPress={() => action.run({ ...parameters, destination }, onFinish)}
                         style={layout.grow}
                     />
                 ))}

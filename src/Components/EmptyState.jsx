@@ -53,7 +53,7 @@ const EmptyState = ({
     );
     const button = onAction && <Button label={actionLabel} onPress={onAction} />;
 
-    // The button must be visible without scrolling, so the picture gives way first.
+    // The button must be visible without scrolling, so a short screen omits the illustration.
     const content =
         isLandscapePhone && children ? (
             <View style={[styles.content, styles.columns]}>

@@ -8,7 +8,7 @@ export const OverlayContext = createContext(null);
  * Draws the sheets and dialogs of `children` above them. React Native's Modal is not used: iOS
  * presents one at a time, and cannot present the share sheet or a picker while one is closing.
  */
-const OverlayHost = ({ onCoverChange, children }) => {
+const OverlayHost = ({ onOverlayChange, children }) => {
     const [overlays, setOverlays] = useState(new Map());
     const isCovered = overlays.size > 0;
 
@@ -25,8 +25,8 @@ const OverlayHost = ({ onCoverChange, children }) => {
     );
 
     useEffect(() => {
-        onCoverChange?.(isCovered);
-    }, [isCovered, onCoverChange]);
+        onOverlayChange?.(isCovered);
+    }, [isCovered, onOverlayChange]);
 
     return (
         <OverlayContext value={setOverlay}>

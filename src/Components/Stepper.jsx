@@ -6,14 +6,14 @@ import Typography from "./Typography";
 /** `onStep` receives 1 or -1. Stepping down from 1 removes the item called `name`. */
 const Stepper = ({ name, value, max, isLarge = false, onStep }) => {
     const { t } = useLocalizer();
-    const isLast = value === 1;
+    const isRemoveStep = value === 1;
     return (
         <View style={styles.stepper}>
             <IconButton
                 tone="tonal"
                 iconSize={20}
-                icon={isLast ? "trash-can-outline" : "minus"}
-                label={t(isLast ? "common.removeItem" : "common.decreaseItem", { name })}
+                icon={isRemoveStep ? "trash-can-outline" : "minus"}
+                label={t(isRemoveStep ? "common.removeItem" : "common.decreaseItem", { name })}
                 isDisabled={value === 0}
                 onPress={() => onStep(-1)}
             />

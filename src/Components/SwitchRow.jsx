@@ -3,7 +3,7 @@ import { RADII } from "../Config/theme";
 import { createThemedStyles } from "../Hooks/useTheme";
 import ListRow from "./ListRow";
 
-/** The whole row is the switch, so that a thumb cannot miss it. */
+/** The whole row is the touch target. */
 const SwitchRow = ({ icon, title, description, value, isDisabled, onChange }) => {
     const styles = useStyles();
     return (

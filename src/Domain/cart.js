@@ -6,7 +6,7 @@ import { CASHLESS_PAYMENT, EXACT_PAYMENT, UNSET_PAYMENT } from "./payment";
 /**
  * `lines` holds `{ productId, isFree, quantity, priceOverride }`, one per (productId, isFree) pair;
  * that pair is the line's key. `tapHistory` holds the product id of each tile tap that undo can
- * still take back. Every operation here returns a new cart.
+ * still revert. Every operation here returns a new cart.
  */
 export const EMPTY_CART = { lines: [], tapHistory: [], payment: UNSET_PAYMENT };
 
@@ -65,7 +65,7 @@ export const addProduct = (cart, productId) => ({
     tapHistory: [...cart.tapHistory, productId],
 });
 
-/** Takes back the last tile tap: from the paid line, or from the free line it has since become. */
+/** Reverts the last tile tap: on the paid line, or on the free line it has since become. */
 export const undoLastTap = cart => {
     if (cart.tapHistory.length === 0) {
         return cart;

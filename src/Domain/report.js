@@ -89,19 +89,20 @@ const buildCommonReport = totals => {
         event: null,
         days: [],
         cashBalance: null,
-        stockCounts: [],
+        stockCountResults: [],
         consignors: [],
         eventSummaries: [],
     };
 };
 
 /** `difference` is counted − remaining, or null while the product is not counted. */
-const buildStockCounts = (stockLevels, storedCounts) => {
+const buildStockCountResults = (stockLevels, storedCounts) => {
     const countsByProductId = indexBy(storedCounts, count => count.productId);
     return stockLevels
         .filter(
-            ({ product, hasCount }) =>
-                product.kind === "single" && (hasCount || countsByProductId.has(product.id)),
+            ({ product, hasRemainingCount }) =>
+                product.kind === "single" &&
+                (hasRemainingCount || countsByProductId.has(product.id)),
         )
         .map(({ product, remainingCount }) => {
             const countedQuantity = countsByProductId.get(product.id)?.quantity ?? null;
@@ -123,7 +124,7 @@ export const buildEventReport = ({ event, cashMovements, cashCounts, stockCounts
             cashMovements,
             cashCounts,
         }),
-        stockCounts: buildStockCounts(stockLevels, stockCounts),
+        stockCountResults: buildStockCountResults(stockLevels, stockCounts),
         consignors: buildConsignors(stockLevels),
     };
 };

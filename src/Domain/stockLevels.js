@@ -14,7 +14,7 @@ const buildStockLevel = ({ product, movementTotal, saleTotal, consignment }) => 
         product,
         consignorName: consignment?.consignorName ?? null,
         hasMovements: movementTotal !== undefined,
-        hasCount: movementTotal !== undefined || soldCount > 0,
+        hasRemainingCount: movementTotal !== undefined || soldCount > 0,
         broughtCount,
         addedCount,
         adjustedCount,
@@ -35,12 +35,12 @@ const deriveSetLevel = (setLevel, levelsByProductId) => {
         quantity,
     }));
     if (components.length === 0) {
-        return { ...setLevel, hasCount: false, remainingCount: 0 };
+        return { ...setLevel, hasRemainingCount: false, remainingCount: 0 };
     }
     return {
         ...setLevel,
         hasMovements: components.every(component => component.hasMovements),
-        hasCount: components.every(component => component.hasCount),
+        hasRemainingCount: components.every(component => component.hasRemainingCount),
         remainingCount: Math.min(
             ...components.map(({ remainingCount, quantity }) =>
                 Math.floor(remainingCount / quantity),
@@ -53,7 +53,7 @@ export const indexStockLevels = stockLevels => indexBy(stockLevels, level => lev
 
 /**
  * Combines one event's totals into one stock level per product. `soldCount` includes the
- * `inSetCount` copies sold inside sets. `hasCount` is false until a movement or a sale exists.
+ * `inSetCount` copies sold inside sets. `hasRemainingCount` is false until a movement or a sale exists.
  */
 export const buildStockLevels = ({ products, movementTotals, saleTotals, consignments }) => {
     const getProductId = record => record.productId;
@@ -75,8 +75,8 @@ export const buildStockLevels = ({ products, movementTotals, saleTotals, consign
 };
 
 /** Returns "notEntered", "negative", "soldOut", "low" or "inStock". */
-export const getStockStatus = ({ hasCount, remainingCount, product }) => {
-    if (!hasCount) {
+export const getStockStatus = ({ hasRemainingCount, remainingCount, product }) => {
+    if (!hasRemainingCount) {
         return "notEntered";
     }
     if (remainingCount < 0) {

@@ -11,7 +11,7 @@ const OFFLINE_OPTIONS = { networkMode: "always", retry: false };
 export const createQueryClient = () =>
     new QueryClient({
         defaultOptions: {
-            // Only this app writes the database, so a result is fresh until a write says otherwise.
+            // Only this app writes the database, so a result is fresh until a write invalidates it.
             queries: { ...OFFLINE_OPTIONS, staleTime: Infinity, gcTime: Infinity },
             // A finished restore holds a whole backup in its variables.
             mutations: { ...OFFLINE_OPTIONS, gcTime: 500 },

@@ -43,7 +43,7 @@ export const useCompleteSale = () => {
     const publishSale = sale => {
         if (sale !== null) {
             setCompletedSale(sale);
-            // An earlier "Nothing was saved" would invite ringing this sale up again.
+            // An earlier error toast would imply that this sale failed.
             hideToast();
             playFeedback("complete");
             refreshRecords(queryClient);

@@ -17,7 +17,7 @@ const calculateGridStep = maxValue => {
 
 /**
  * Returns the geometry of a vertical bar chart, for the screen and the PDF alike. Each of `bars`
- * has a `value`, and is returned with its rectangle, its slot and the position of its label.
+ * has a `value`, and is returned with its rectangle and the position of its label.
  */
 export const layOutBarChart = ({ bars, width, height }) => {
     const maxValue = Math.max(1, ...bars.map(bar => bar.value));

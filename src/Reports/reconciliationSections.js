@@ -67,8 +67,8 @@ export const buildCashSection = ({ cashBalance }, { t, formatAmount, formatSigne
     };
 };
 
-export const buildStockCountSection = ({ stockCounts }, { t }) => {
-    const countedEntries = stockCounts.filter(entry => entry.countedQuantity !== null);
+export const buildStockCountSection = ({ stockCountResults }, { t }) => {
+    const countedEntries = stockCountResults.filter(entry => entry.countedQuantity !== null);
     if (countedEntries.length === 0) {
         return null;
     }

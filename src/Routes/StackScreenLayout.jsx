@@ -3,7 +3,7 @@ import OverlayHost from "../Components/OverlayHost";
 
 /** Gives a stack screen its sheets and dialogs, and stops the back swipe while one is open. */
 const StackScreenLayout = ({ navigation, children }) => {
-    const handleCoverChange = useCallback(
+    const handleOverlayChange = useCallback(
         isCovered => {
             if (navigation.canGoBack()) {
                 navigation.setOptions({ gestureEnabled: !isCovered });
@@ -11,7 +11,7 @@ const StackScreenLayout = ({ navigation, children }) => {
         },
         [navigation],
     );
-    return <OverlayHost onCoverChange={handleCoverChange}>{children}</OverlayHost>;
+    return <OverlayHost onOverlayChange={handleOverlayChange}>{children}</OverlayHost>;
 };
 
 export default StackScreenLayout;

@@ -4,7 +4,7 @@ import { MAX_AUTOMATIC_BACKUP_COUNT, MAX_BACKUP_BYTES } from "../Config/limits";
 import { serializeBackup } from "../Domain/backupFormat";
 import { getTodayIsoDate } from "../Domain/dates";
 import { DomainError } from "../Domain/DomainError";
-import { deliverFile, describeExportFile } from "./exportFiles";
+import { deliverFile, createExportFileDescriptor } from "./exportFiles";
 
 const AUTOMATIC_BACKUP_NAME = /^backup_(\d+)_(\d+)_(eventClosed|reconciled|beforeRestore)\.json$/;
 const TEMPORARY_FILE_NAME = "backup.tmp";
@@ -38,7 +38,7 @@ const writeBackupFile = async (services, { directory, fileName, onProgress }) =>
 /** See deliverFile for `destination` and the result. */
 export const exportBackup = async (services, { destination, onProgress }) => {
     const { database, fileSystem } = services;
-    const file = describeExportFile(services, {
+    const file = createExportFileDescriptor(services, {
         label: "backup",
         isoDate: getTodayIsoDate(),
         extension: "json",

@@ -8,7 +8,7 @@ const MIME_TYPES = {
 };
 
 /** Returns the `{ fileName, path, mimeType }` of a file in the export directory. */
-export const describeExportFile = ({ fileSystem }, nameParts) => {
+export const createExportFileDescriptor = ({ fileSystem }, nameParts) => {
     const fileName = createFileName(nameParts);
     return {
         fileName,

@@ -7,7 +7,7 @@ import { CSV_HEADER, formatCsvRows } from "../Reports/csv";
 import { renderHtml } from "../Reports/html";
 import { buildSalesDocument } from "../Reports/salesDocument";
 import { renderText } from "../Reports/text";
-import { deliverFile, describeExportFile } from "./exportFiles";
+import { deliverFile, createExportFileDescriptor } from "./exportFiles";
 
 const FILE_EXTENSIONS = { csv: "csv", text: "txt", pdf: "pdf" };
 
@@ -39,7 +39,7 @@ export const exportReport = async (
     services,
     { format, event, destination, localizer, onProgress },
 ) => {
-    const file = describeExportFile(services, {
+    const file = createExportFileDescriptor(services, {
         label: event?.name ?? localizer.t("reports.allEvents"),
         isoDate: event?.date ?? getTodayIsoDate(),
         extension: FILE_EXTENSIONS[format],
@@ -53,7 +53,7 @@ export const exportConsignorStatement = async (
     services,
     { event, consignor, destination, localizer },
 ) => {
-    const file = describeExportFile(services, {
+    const file = createExportFileDescriptor(services, {
         label: `${consignor.consignorName}_${event.name}`,
         isoDate: event.date,
         extension: FILE_EXTENSIONS.text,

@@ -57,7 +57,7 @@ describe("listStockLevels", () => {
         const otherEvent = await createPlannedEvent(database);
 
         expect(await listStockLevels(database, otherEvent.id)).toMatchObject([
-            { hasCount: false, remainingCount: 0 },
+            { hasRemainingCount: false, remainingCount: 0 },
         ]);
     });
 
@@ -67,7 +67,7 @@ describe("listStockLevels", () => {
         await createCompletedSale(database, { event, product: postcard });
 
         expect(await getStockLevel(database, { event, product: postcard })).toMatchObject({
-            hasCount: true,
+            hasRemainingCount: true,
             remainingCount: -1,
         });
     });
@@ -167,8 +167,8 @@ describe("carry-over", () => {
         await expect(carryOverCounts(7, "2.5")).rejects.toMatchObject({ code: "INVALID_INPUT" });
 
         expect(await listStockLevels(database, nextEvent.id)).toMatchObject([
-            { hasCount: false },
-            { hasCount: false },
+            { hasRemainingCount: false },
+            { hasRemainingCount: false },
         ]);
     });
 });

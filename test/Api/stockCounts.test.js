@@ -15,7 +15,7 @@ let database, event, product, duplicateSale, ids;
 const saveCount = (quantity, productId = product.id) =>
     saveStockCounts(database, { eventId: event.id, entries: [{ productId, quantity }] });
 
-const listStockCounts = async () => (await getReport(database, event.id)).stockCounts;
+const listStockCounts = async () => (await getReport(database, event.id)).stockCountResults;
 
 // 10 were brought, and 4 were rung up where 3 were sold.
 beforeEach(async () => {

@@ -25,7 +25,11 @@ describe("getStockStatus", () => {
         [3, "inStock"],
     ])("remaining %i under a threshold of 3 is %s", (remainingCount, expected) => {
         expect(
-            getStockStatus({ hasCount: true, remainingCount, product: { lowThreshold: 3 } }),
+            getStockStatus({
+                hasRemainingCount: true,
+                remainingCount,
+                product: { lowThreshold: 3 },
+            }),
         ).toBe(expected);
     });
 

@@ -70,7 +70,8 @@ const assertCounts = (model, { report, event }) => {
         countedAmount: event.countedAmount,
     });
     const differences = model.products.map(
-        ({ id }) => report.stockCounts.find(count => count.product.id === id)?.difference ?? null,
+        ({ id }) =>
+            report.stockCountResults.find(count => count.product.id === id)?.difference ?? null,
     );
     expect(differences).toEqual(
         model.products.map(product => {

@@ -22,7 +22,7 @@ const EventReconciliationScreen = ({ navigation, route }) => {
     const { t } = localizer;
     const { eventId, isJustClosed } = route.params;
     const showStats = useShowEventTab(eventId, "Stats");
-    // A seller who closed this event to open another is on the way to the register.
+    // While another event is open, Done returns to Register instead of Stats.
     const isSelling = useEventStore(state => state.openEvent !== null);
     useBackupOnUnmount("reconciled");
 

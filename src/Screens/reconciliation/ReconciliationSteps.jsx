@@ -14,15 +14,15 @@ const describeCashCount = ({ difference }, { t, formatAmount }) => {
     };
 };
 
-const describeStockCount = (stockCounts, { t }) => {
-    const countedEntries = stockCounts.filter(entry => entry.difference !== null);
+const describeStockCount = (stockCountResults, { t }) => {
+    const countedEntries = stockCountResults.filter(entry => entry.difference !== null);
     if (countedEntries.length === 0) {
         return { description: t("reconciliation.countStatus.notCounted") };
     }
     const mismatchCount = countedEntries.filter(entry => entry.difference !== 0).length;
     const progress = t("reconciliation.countedOf", {
         counted: countedEntries.length,
-        total: stockCounts.length,
+        total: stockCountResults.length,
     });
     const result =
         mismatchCount > 0
@@ -38,8 +38,15 @@ const ReconciliationSteps = ({ report }) => {
     const localizer = useLocalizer();
     const { t, formatAmount } = localizer;
     const navigation = useNavigation();
-    const { event, cashBalance, stockCounts, expenses, expenseAmount, consignors, owedAmount } =
-        report;
+    const {
+        event,
+        cashBalance,
+        stockCountResults,
+        expenses,
+        expenseAmount,
+        consignors,
+        owedAmount,
+    } = report;
     const showStep = routeName => navigation.navigate(routeName, { eventId: event.id });
     return (
         <ListCard>
@@ -52,7 +59,7 @@ const ReconciliationSteps = ({ report }) => {
             <ListRow
                 icon="package-variant-closed"
                 title={t("reconciliation.stockCount")}
-                {...describeStockCount(stockCounts, localizer)}
+                {...describeStockCount(stockCountResults, localizer)}
                 onPress={() => showStep("StockCount")}
             />
             <ListRow

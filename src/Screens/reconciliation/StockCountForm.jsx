@@ -13,14 +13,14 @@ import StockCountRow from "./StockCountRow";
 const matchesStoredCount = (text, countedQuantity) =>
     countedQuantity === null ? text === "" : parseInteger(text) === countedQuantity;
 
-const StockCountForm = ({ eventId, stockCounts, onFinish }) => {
+const StockCountForm = ({ eventId, stockCountResults, onFinish }) => {
     const { t } = useLocalizer();
     const saveStockCounts = useSaveStockCounts();
     const adjustStockToCount = useAdjustStockToCount();
     const form = useForm({
         schema: stockEntriesSchema,
         initialValues: {
-            entries: stockCounts.map(({ product, countedQuantity }) => ({
+            entries: stockCountResults.map(({ product, countedQuantity }) => ({
                 productId: product.id,
                 quantity: String(countedQuantity ?? ""),
             })),
@@ -30,11 +30,12 @@ const StockCountForm = ({ eventId, stockCounts, onFinish }) => {
     });
     // "Adjust to match" stores a count while the form is open, which outdates its initial values.
     const isDirty = form.values.entries.some(
-        ({ quantity }, index) => !matchesStoredCount(quantity, stockCounts[index].countedQuantity),
+        ({ quantity }, index) =>
+            !matchesStoredCount(quantity, stockCountResults[index].countedQuantity),
     );
 
     const renderRow = ({ product, remainingCount }, index) => (
-        <ListCardItem index={index} count={stockCounts.length}>
+        <ListCardItem index={index} count={stockCountResults.length}>
             <StockCountRow
                 product={product}
                 remainingCount={remainingCount}
@@ -54,7 +55,7 @@ const StockCountForm = ({ eventId, stockCounts, onFinish }) => {
     return (
         <FormBody form={{ ...form, isDirty }} submitLabel={t("reconciliation.saveCount")}>
             <ListPage
-                items={stockCounts}
+                items={stockCountResults}
                 getKey={entry => entry.product.id}
                 header={<PageNote>{t("reconciliation.stockCountHint")}</PageNote>}
                 renderItem={renderRow}

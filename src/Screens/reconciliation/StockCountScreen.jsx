@@ -9,8 +9,8 @@ const StockCountScreen = ({ navigation, route }) => {
     const showStock = useShowEventTab(route.params.eventId, "Stock");
     return (
         <EventReportScreen title={t("reconciliation.stockCount")}>
-            {({ event, stockCounts }) =>
-                stockCounts.length === 0 ? (
+            {({ event, stockCountResults }) =>
+                stockCountResults.length === 0 ? (
                     <EmptyState
                         illustration="box"
                         title={t("reconciliation.noStockTitle")}
@@ -21,7 +21,7 @@ const StockCountScreen = ({ navigation, route }) => {
                 ) : (
                     <StockCountForm
                         eventId={event.id}
-                        stockCounts={stockCounts}
+                        stockCountResults={stockCountResults}
                         onFinish={navigation.goBack}
                     />
                 )

@@ -20,7 +20,7 @@ const getProductId = stockLevel => stockLevel.product.id;
 const ProductGrid = ({ event, stockLevels, productCount, filterKey }) => {
     const gridLayout = layOutGrid(useLayout(), productCount);
     const { tapProduct } = useCartActions();
-    const [steppedProduct, setSteppedProduct] = useState(null);
+    const [quantitySheetProduct, setQuantitySheetProduct] = useState(null);
     const listRef = useRef(null);
 
     useEffect(() => {
@@ -39,7 +39,7 @@ const ProductGrid = ({ event, stockLevels, productCount, filterKey }) => {
                         stockLevel={item}
                         gridLayout={gridLayout}
                         onPress={tapProduct}
-                        onLongPress={setSteppedProduct}
+                        onLongPress={setQuantitySheetProduct}
                     />
                 )}
                 ListEmptyComponent={NoSearchResults}
@@ -53,8 +53,11 @@ const ProductGrid = ({ event, stockLevels, productCount, filterKey }) => {
                 {...FLASH_LIST_OPTIONS}
                 contentContainerStyle={styles.content}
             />
-            {steppedProduct && (
-                <QuantitySheet product={steppedProduct} onClose={() => setSteppedProduct(null)} />
+            {quantitySheetProduct && (
+                <QuantitySheet
+                    product={quantitySheetProduct}
+                    onClose={() => setQuantitySheetProduct(null)}
+                />
             )}
         </>
     );

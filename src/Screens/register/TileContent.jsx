@@ -15,7 +15,7 @@ const PRICE_ROW_CHARACTER_WIDTH = 8.8;
 /** The part of a tile that does not depend on the cart. `text` is the result of getTileText. */
 const TileContent = ({ stockLevel, text, gridLayout }) => {
     const styles = useStyles();
-    const { product, hasCount } = stockLevel;
+    const { product, hasRemainingCount } = stockLevel;
     const { tileWidth, tileHeight, fontScale, isLarge } = gridLayout;
     const coverUri = useCoverDataUri(product.coverId);
     const status = getStockStatus(stockLevel);
@@ -46,7 +46,7 @@ const TileContent = ({ stockLevel, text, gridLayout }) => {
                 >
                     {text.price}
                 </Typography>
-                {hasCount && (
+                {hasRemainingCount && (
                     <Badge
                         tone={STOCK_STATUS_TONES[status]}
                         label={remaining}

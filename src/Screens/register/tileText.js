@@ -3,7 +3,7 @@ import { getStockStatus } from "../../Domain/stockLevels";
 
 /** Returns what a tile says about `stockLevel`, on screen and in its accessible `label`. */
 export const getTileText = (stockLevel, { t, formatAmount }) => {
-    const { product, consignorName, hasCount, remainingCount } = stockLevel;
+    const { product, consignorName, hasRemainingCount, remainingCount } = stockLevel;
     const status = getStockStatus(stockLevel);
     const price = formatAmount(product.price);
     const quantity = formatCount(remainingCount);
@@ -19,6 +19,8 @@ export const getTileText = (stockLevel, { t, formatAmount }) => {
         remaining,
         shortRemaining: t("register.remainingShort", { quantity }),
         flags,
-        label: [product.name, price, hasCount && remaining, ...flags].filter(Boolean).join(", "),
+        label: [product.name, price, hasRemainingCount && remaining, ...flags]
+            .filter(Boolean)
+            .join(", "),
     };
 };

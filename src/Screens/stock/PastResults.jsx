@@ -21,7 +21,7 @@ const describeResult = ({ soldCount, stockedCount, sellOutSale }, t) => {
         : t("stock.pastResult", counts);
 };
 
-/** The product's last results in other events. Its height is constant, so the keypad stays put. */
+/** The product's last results in other events. A constant height keeps the keypad fixed. */
 const PastResults = ({ eventId, productId }) => {
     const styles = useStyles();
     const { t } = useLocalizer();

@@ -4,7 +4,7 @@ import ConsignmentSheet from "./ConsignmentSheet";
 import SetBroughtSheet from "./SetBroughtSheet";
 import StockHistorySheet from "./StockHistorySheet";
 
-/** Shows the sheet called `sheetName` for one product. "Save and next" walks `visibleLevels`. */
+/** Shows the sheet `sheetName` for one product. "Save and next" iterates over `visibleLevels`. */
 const StockSheets = ({ sheetName, eventId, stockLevel, visibleLevels, onOpenSheet }) => {
     const productId = stockLevel.product.id;
     const sheetProps = { eventId, stockLevel, onClose: () => onOpenSheet(null) };

@@ -22,10 +22,10 @@ const listCounts = ({ product, broughtCount, addedCount, adjustedCount, soldCoun
 /** A product with its counts and flags. With `onPress` it is the button for its history. */
 const StockSummary = ({ stockLevel, setContents, onPress }) => {
     const { t } = useLocalizer();
-    const { product, hasCount, remainingCount, consignorName } = stockLevel;
+    const { product, hasRemainingCount, remainingCount, consignorName } = stockLevel;
     const status = getStockStatus(stockLevel);
     const counts = listCounts(stockLevel, t);
-    const remaining = hasCount ? formatCount(remainingCount) : NO_VALUE;
+    const remaining = hasRemainingCount ? formatCount(remainingCount) : NO_VALUE;
     const badges = [
         status !== "inStock" && {
             tone: STOCK_STATUS_TONES[status],

@@ -16,7 +16,7 @@ const Cart = ({ eventId, stockLevels, paneWidth }) => {
     useCartPrefetch(stockLevels);
     const [isExpanded, setIsExpanded] = useState(false);
     const [isConfirmingShortage, setIsConfirmingShortage] = useState(false);
-    const expand = () => setIsExpanded(true);
+    const expandCart = () => setIsExpanded(true);
     const { total, startAtExact, changeAmount, shortages, isEmpty } = checkout;
     useAnnouncement(
         changeAmount > 0 && t("register.changeDue", { amount: formatAmount(changeAmount) }),
@@ -38,9 +38,9 @@ const Cart = ({ eventId, stockLevels, paneWidth }) => {
     return (
         <>
             {paneWidth > 0 ? (
-                <CartPane {...cartProps} width={paneWidth} onExpand={expand} />
+                <CartPane {...cartProps} width={paneWidth} onExpand={expandCart} />
             ) : (
-                <CartPanel {...cartProps} onExpand={expand} />
+                <CartPanel {...cartProps} onExpand={expandCart} />
             )}
             {isExpanded && <CartSheet {...cartProps} onClose={() => setIsExpanded(false)} />}
             {isConfirmingShortage && (
