@@ -2,6 +2,7 @@ import attempt from "lodash/attempt";
 import isError from "lodash/isError";
 import memoize from "lodash/memoize";
 import pick from "lodash/pick";
+import truncate from "lodash/truncate";
 import { DEFAULT_SETTINGS } from "../Config/defaults";
 import { MAX_BACKUP_BYTES } from "../Config/limits";
 import { BACKUP_FIELDS, isTimestamp } from "./backupFields";
@@ -20,6 +21,9 @@ export const createRefusal = (cause, message) =>
     new DomainError("BACKUP_REFUSED", message, { cause });
 
 export const createDamageError = message => createRefusal("damaged", message);
+
+/** Formats a value of the file for an error message. */
+export const describeValue = value => truncate(String(JSON.stringify(value)), { length: 200 });
 
 export const serializeBackup = (snapshot, exportedAt) =>
     JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, ...snapshot });
@@ -46,7 +50,7 @@ const parseJson = text => {
         const isNewer = Number.isInteger(backup.version) && backup.version > BACKUP_VERSION;
         throw createRefusal(
             isNewer ? "newerVersion" : "damaged",
-            `version is ${JSON.stringify(backup.version)}, expected ${BACKUP_VERSION}`,
+            `version is ${describeValue(backup.version)}, expected ${BACKUP_VERSION}`,
         );
     }
     return backup;
@@ -55,7 +59,7 @@ const parseJson = text => {
 const getArray = (backup, arrayName) => {
     const records = backup[arrayName] ?? (REQUIRED_ARRAY_NAMES.includes(arrayName) ? null : []);
     if (!Array.isArray(records)) {
-        throw createDamageError(`${arrayName} is not an array`);
+        throw createDamageError(`${arrayName} is ${describeValue(records)}, expected an array`);
     }
     return records;
 };
@@ -68,7 +72,9 @@ export const parseBackupEnvelope = text => {
         throw createDamageError("settings is missing or has an invalid value");
     }
     if (!isTimestamp(backup.exportedAt)) {
-        throw createDamageError("exportedAt is not a timestamp");
+        throw createDamageError(
+            `exportedAt is ${describeValue(backup.exportedAt)}, expected a timestamp`,
+        );
     }
     return {
         exportedAt: backup.exportedAt,
@@ -93,7 +99,9 @@ export const parseBackupRecords = (arrayName, records) => {
             const value =
                 isText && typeof sourceValue === "string" ? parseText(sourceValue) : sourceValue;
             if (!isValid(value)) {
-                throw createDamageError(`a record in ${arrayName} has an invalid ${field}`);
+                throw createDamageError(
+                    `a record in ${arrayName} has an invalid ${field}: ${describeValue(value)}`,
+                );
             }
             record[field] = value;
         }

@@ -2,7 +2,7 @@ import sumBy from "lodash/sumBy";
 import without from "lodash/without";
 import { MAX_TOTAL_COVER_BYTES } from "../Config/limits";
 import { BACKUP_FIELDS } from "./backupFields";
-import { BACKUP_ARRAY_NAMES, createDamageError } from "./backupFormat";
+import { BACKUP_ARRAY_NAMES, createDamageError, describeValue } from "./backupFormat";
 import { getCashCountRange } from "./cash";
 import { groupBy } from "./collections";
 import { isIntegerInRange } from "./parsing";
@@ -34,20 +34,35 @@ const assertIntact = (isIntact, message) => {
     }
 };
 
+/** The error message is `message`, followed by the first record for which `isValid` is false. */
+const assertEveryRecord = (records, isValid, message) => {
+    const invalidRecord = records.find(record => !isValid(record));
+    if (invalidRecord !== undefined) {
+        throw createDamageError(`${message}: ${describeValue(invalidRecord)}`);
+    }
+};
+
+const assertUniqueKey = (records, getKey, message) => {
+    const keys = new Set();
+    for (const key of records.map(getKey)) {
+        if (keys.has(key)) {
+            throw createDamageError(`${message}: ${describeValue(key)}`);
+        }
+        keys.add(key);
+    }
+};
+
 const collectIds = records => new Set(records.map(record => record.id));
 
 const listArrayNamesWith = field => BACKUP_ARRAY_NAMES.filter(name => field in BACKUP_FIELDS[name]);
 
 const assertUniqueKeys = snapshot => {
     for (const name of listArrayNamesWith("id")) {
-        assertIntact(
-            collectIds(snapshot[name]).size === snapshot[name].length,
-            `${name} has a duplicate id`,
-        );
+        assertUniqueKey(snapshot[name], record => record.id, `${name} has a duplicate id`);
     }
     for (const [name, fields] of Object.entries(UNIQUE_KEYS)) {
-        const keys = snapshot[name].map(record => fields.map(field => record[field]).join(" "));
-        assertIntact(new Set(keys).size === keys.length, `${name} has a duplicate (${fields})`);
+        const getKey = record => fields.map(field => record[field]).join(" ");
+        assertUniqueKey(snapshot[name], getKey, `${name} has a duplicate (${fields})`);
     }
 };
 
@@ -63,16 +78,18 @@ const assertReferences = snapshot => {
     };
     for (const [field, ids] of Object.entries(idsByField)) {
         for (const name of listArrayNamesWith(field)) {
-            assertIntact(
-                snapshot[name].every(record => ids.has(record[field])),
+            assertEveryRecord(
+                snapshot[name],
+                record => ids.has(record[field]),
                 `${name} has a dangling ${field}`,
             );
         }
     }
     // A set can be sold and have a cover, but it has no stock and is no component.
     for (const name of without(listArrayNamesWith("productId"), "saleLines", "covers")) {
-        assertIntact(
-            !snapshot[name].some(record => setIds.has(record.productId)),
+        assertEveryRecord(
+            snapshot[name],
+            record => !setIds.has(record.productId),
             `${name} has the productId of a set`,
         );
     }
@@ -80,8 +97,9 @@ const assertReferences = snapshot => {
 
 const assertRecordRules = snapshot => {
     for (const [name, isConsistent] of Object.entries(RECORD_RULES)) {
-        assertIntact(
-            snapshot[name].every(isConsistent),
+        assertEveryRecord(
+            snapshot[name],
+            isConsistent,
             `${name} has a record with contradictory fields`,
         );
     }
@@ -89,13 +107,13 @@ const assertRecordRules = snapshot => {
 
 const assertSaleTotals = ({ sales, saleLines }) => {
     const linesBySaleId = groupBy(saleLines, line => line.saleId);
-    const wrongSale = sales.find(
+    const inconsistentSale = sales.find(
         ({ id, total }) =>
             !linesBySaleId.has(id) || sumBy(linesBySaleId.get(id), calculateLineTotal) !== total,
     );
     assertIntact(
-        wrongSale === undefined,
-        `the lines of sale ${wrongSale?.id} do not add up to its total`,
+        inconsistentSale === undefined,
+        `the lines of sale ${inconsistentSale?.id} do not add up to its total`,
     );
 };
 

@@ -1,5 +1,6 @@
 import countBy from "lodash/countBy";
 import minBy from "lodash/minBy";
+import truncate from "lodash/truncate";
 import uniq from "lodash/uniq";
 import { array, boolean, object, string } from "yup";
 import { MAX_COVER_BYTES, MAX_LENGTH, RANGES } from "../Config/limits";
@@ -43,7 +44,7 @@ export const assertCoverDataUri = dataUri => {
     if (!isCoverDataUri(dataUri)) {
         throw new DomainError(
             "IMAGE_UNUSABLE",
-            `assertCoverDataUri: dataUri has ${dataUri.length} bytes, expected an image of at most ${MAX_COVER_BYTES}`,
+            `assertCoverDataUri: dataUri "${truncate(dataUri)}" has ${dataUri.length} bytes, expected a base64 image of at most ${MAX_COVER_BYTES}`,
         );
     }
 };
