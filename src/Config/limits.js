@@ -21,11 +21,13 @@ export const RANGES = {
     denominationCount: { min: 0, max: 9_999 },
 };
 
-export const MAX_BACKUP_BYTES = 64 * MEGABYTE;
+export const MAX_BACKUP_MEGABYTES = 64;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * MEGABYTE;
 export const MAX_AUTOMATIC_BACKUP_COUNT = 10;
 
 export const COVER_SIZE_PIXELS = 360;
 /** Android cannot read a row of more than about 2 MB. */
 export const MAX_COVER_BYTES = MEGABYTE;
 /** Leaves 40 MB of a backup file for the other records. */
-export const MAX_TOTAL_COVER_BYTES = 24 * MEGABYTE;
+export const MAX_TOTAL_COVER_MEGABYTES = 24;
+export const MAX_TOTAL_COVER_BYTES = MAX_TOTAL_COVER_MEGABYTES * MEGABYTE;

@@ -1,3 +1,5 @@
+import { MAX_BACKUP_MEGABYTES } from "../../limits";
+
 export default {
     title: "Back up data",
     description:
@@ -23,7 +25,7 @@ export default {
         notBackup: "This is not a Hanpucho backup.",
         damaged: "This backup is damaged.",
         newerVersion: "This backup is from a newer version. Update Hanpucho first.",
-        tooLarge: "This file is too large. The limit is 64 MB.",
+        tooLarge: `This file is too large. The limit is ${MAX_BACKUP_MEGABYTES} MB.`,
         unreadable: "This is not a Hanpucho backup, or it could not be read.",
     },
     noSpaceTitle: "Not enough space",

@@ -1,3 +1,5 @@
+import { MAX_BACKUP_MEGABYTES, MAX_TOTAL_COVER_MEGABYTES } from "../../limits";
+
 export default {
     WRITE_FAILED: "Something went wrong. Nothing was saved. Try again.",
     DISK_FULL:
@@ -18,13 +20,11 @@ export default {
     PAYMENT_INVALID: "The received amount does not cover the total. Nothing was saved.",
     CART_NOT_EMPTY: "Complete or clear the current cart first.",
     IMAGE_UNUSABLE: "This picture cannot be used. Choose another one.",
-    COVER_STORAGE_FULL:
-        "Covers have reached their 24 MB limit. Remove another product’s cover first.",
+    COVER_STORAGE_FULL: `Covers have reached their ${MAX_TOTAL_COVER_MEGABYTES} MB limit. Remove another product’s cover first.`,
     EXPORT_FAILED: "The file could not be exported. Your data has not changed.",
     PDF_FAILED: "The PDF could not be created. Try again, or export text instead.",
     PDF_TIMEOUT: "Creating the PDF took too long. Try again, or export one event at a time.",
-    BACKUP_TOO_LARGE:
-        "Your data is over the 64 MB limit of a backup, so none was made. Removing covers makes it smaller.",
+    BACKUP_TOO_LARGE: `Your data is over the ${MAX_BACKUP_MEGABYTES} MB limit of a backup, so none was made. Removing covers makes it smaller.`,
     AUTOMATIC_BACKUP_FAILED:
         "Your changes are saved, but the automatic backup failed. Back up your data in Settings.",
     RESTORE_FAILED: "The backup could not be restored. Your data has not changed.",

@@ -1,3 +1,5 @@
+import { MAX_BACKUP_MEGABYTES } from "../../limits";
+
 export default {
     title: "バックアップ",
     description: "イベント・頒布物・表紙・在庫・会計・設定を1つのファイルに保存します。",
@@ -23,7 +25,7 @@ export default {
         notBackup: "はんぷ帳のバックアップではありません。",
         damaged: "このバックアップは破損しています。",
         newerVersion: "新しいバージョンで作られたバックアップです。先にアプリを更新してください。",
-        tooLarge: "ファイルが大きすぎます。上限は64MBです。",
+        tooLarge: `ファイルが大きすぎます。上限は${MAX_BACKUP_MEGABYTES}MBです。`,
         unreadable: "はんぷ帳のバックアップではないか、読み込めないファイルです。",
     },
     noSpaceTitle: "空き容量が足りません",

@@ -1,3 +1,5 @@
+import { MAX_BACKUP_MEGABYTES, MAX_TOTAL_COVER_MEGABYTES } from "../../limits";
+
 export default {
     WRITE_FAILED: "保存できませんでした。データは変更されていません。もう一度お試しください。",
     DISK_FULL:
@@ -19,13 +21,12 @@ export default {
     PAYMENT_INVALID: "お預かりが合計に足りないため、保存していません。",
     CART_NOT_EMPTY: "先に今のカートを会計するか、空にしてください。",
     IMAGE_UNUSABLE: "この画像は使えません。別の画像を選んでください。",
-    COVER_STORAGE_FULL: "表紙画像が上限の24MBに達しました。ほかの頒布物の表紙を外してください。",
+    COVER_STORAGE_FULL: `表紙画像が上限の${MAX_TOTAL_COVER_MEGABYTES}MBに達しました。ほかの頒布物の表紙を外してください。`,
     EXPORT_FAILED: "ファイルを書き出せませんでした。データは変更されていません。",
     PDF_FAILED: "PDFを作成できませんでした。もう一度試すか、テキストで書き出してください。",
     PDF_TIMEOUT:
         "PDFの作成が時間内に終わりませんでした。もう一度試すか、イベントごとに書き出してください。",
-    BACKUP_TOO_LARGE:
-        "データがバックアップの上限（64MB）を超えるため、作成できませんでした。表紙画像を外すと小さくなります。",
+    BACKUP_TOO_LARGE: `データがバックアップの上限（${MAX_BACKUP_MEGABYTES}MB）を超えるため、作成できませんでした。表紙画像を外すと小さくなります。`,
     AUTOMATIC_BACKUP_FAILED:
         "変更は保存済みですが、自動バックアップに失敗しました。設定からバックアップしてください。",
     RESTORE_FAILED: "復元できませんでした。データは変更されていません。",
