@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigationState, useRoute } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { getLastBackupTime, getRecordCounts } from "../Api/backup";
 import { listConsignorNames } from "../Api/consignments";
@@ -13,14 +13,26 @@ import { listCarryOverSources, listStockLevels, listStockMovements } from "../Ap
 import { COVERS_KEY, RECORDS_KEY } from "./queryClient";
 import { useServices } from "./useServices";
 
+const useIsBackgroundTab = () => {
+    const { key } = useRoute();
+    return useNavigationState(
+        ({ type, routes, index }) => type === "tab" && routes[index].key !== key,
+    );
+};
+
 /** Returns a hook that runs `read(database, parameters)` while its screen is in focus. */
 const createQueryHook = (name, read) => {
     const useScreenQuery = (parameters, { isEnabled = true } = {}) => {
         const { database } = useServices();
+        const isFocused = useIsFocused();
+        const isBackgroundTab = useIsBackgroundTab();
         return useQuery({
             queryKey: [...RECORDS_KEY, name, parameters],
             queryFn: () => read(database, parameters),
-            enabled: useIsFocused() && isEnabled,
+            enabled: isFocused && isEnabled,
+            // A background tab cannot appear without rendering, so no write needs to render it.
+            // A covered stack screen stays subscribed, because the back swipe reveals it.
+            subscribed: isFocused || !isBackgroundTab,
         });
     };
     return useScreenQuery;

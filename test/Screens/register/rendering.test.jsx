@@ -3,6 +3,7 @@ import { renderApp } from "../../helpers/app";
 import { fillField, getLabel, pressControl } from "../../helpers/controls";
 import { createSellingDevice } from "../../helpers/devices";
 import { createCompletedSale, createSingleProduct } from "../../helpers/factories";
+import { openTab } from "../../helpers/navigation";
 import { launchRegister, listTileNames, sellProducts, tapTiles } from "../../helpers/register";
 
 const listHostElements = root => root.findAll(element => typeof element.type === "string");
@@ -32,7 +33,6 @@ test("a tile tap renders only that tile and the cart panel", async () => {
         "Cart, 1 item, Vol.3 × 1",
         "Undo last tap",
         "Total ¥500",
-
         "Change ¥500 short",
         "Exact",
         "¥1,000",
@@ -51,6 +51,17 @@ test("a sale renders only the tile whose stock it changes", async () => {
     expect(renderedLabels.filter(label => label.endsWith(" left"))).toEqual([
         "Vol.3, ¥500, 9 left",
     ]);
+});
+
+test("a sale does not render the Stock tab in the background", async () => {
+    await launchRegister();
+    await openTab("Stock");
+    await screen.findByLabelText(/^Vol\.3, .*Remaining 10/);
+    await openTab("Register");
+
+    const renderedLabels = await listRenderedLabels(() => sellProducts("Vol.3"));
+
+    expect(renderedLabels.filter(label => label.includes("Remaining"))).toEqual([]);
 });
 
 describe("with 300 products", () => {
