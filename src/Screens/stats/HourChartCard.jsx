@@ -4,9 +4,9 @@ import BarChart from "../../Components/BarChart";
 import Card from "../../Components/Card";
 import Chip from "../../Components/Chip";
 import ChipScroller from "../../Components/ChipScroller";
-import Note from "../../Components/Note";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { buildHourBars } from "../../Reports/salesSections";
+import HourStepper from "./HourStepper";
 
 const HourChartCard = ({ report: { days, hours } }) => {
     const { t, formatAmount, formatIsoDate } = useLocalizer();
@@ -17,11 +17,7 @@ const HourChartCard = ({ report: { days, hours } }) => {
     const bars = buildHourBars(selectedDay?.hours ?? hours);
     const peakBar = bars.find(bar => bar.isPeak);
     const selectedBar = bars.find(bar => bar.label === selection.barLabel) ?? peakBar;
-    const selectedFigures = [
-        selectedBar.label,
-        formatAmount(selectedBar.value),
-        t("common.saleCount", { count: selectedBar.saleCount }),
-    ];
+    const selectBar = barLabel => setSelection({ ...selection, barLabel });
 
     return (
         <Card
@@ -48,14 +44,8 @@ const HourChartCard = ({ report: { days, hours } }) => {
                     ))}
                 </ChipScroller>
             )}
-            <BarChart
-                bars={bars}
-                selectedLabel={selectedBar.label}
-                onSelect={barLabel => setSelection({ ...selection, barLabel })}
-            />
-            <Note weight="medium" align="center">
-                {selectedFigures.join(" · ")}
-            </Note>
+            <BarChart bars={bars} selectedLabel={selectedBar.label} onSelect={selectBar} />
+            <HourStepper bars={bars} selectedBar={selectedBar} onSelect={selectBar} />
         </Card>
     );
 };

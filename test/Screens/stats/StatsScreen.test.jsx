@@ -88,6 +88,22 @@ describe("hourly chart", () => {
         expect(screen.getByText("10:00 · ¥500 · 1 sale")).toBeOnTheScreen();
     });
 
+    test("Previous hour shows the figures of the hour before the selected one", async () => {
+        await launchTab(services, "Stats");
+
+        await pressControl("Previous hour");
+
+        expect(screen.getByText("11:00 · ¥0 · 0 sales")).toBeOnTheScreen();
+    });
+
+    test("Next hour is disabled while the last hour is selected", async () => {
+        await launchTab(services, "Stats");
+
+        await pressControl(/^12:00/, "radio");
+
+        expect(getButton("Next hour")).toBeDisabled();
+    });
+
     test("sales on several days add a day selector", async () => {
         await createSaleAt(database, "2027-08-14T15:00", { event, product, quantity: 2 });
         await launchTab(services, "Stats");

@@ -5,6 +5,8 @@ export default {
     noEventSales: "No sales at this event yet",
     showAllEvents: "Show all events",
     peak: "Peak {{hour}} · {{amount}}",
+    previousHour: "Previous hour",
+    nextHour: "Next hour",
     unitsPerItem: "Units per item",
     tapForHistory: "Tap an item for its history",
     sortBy: "Sort by {{column}}",

@@ -5,6 +5,8 @@ export default {
     noEventSales: "このイベントの会計はまだありません",
     showAllEvents: "全イベントを見る",
     peak: "ピーク {{hour}} · {{amount}}",
+    previousHour: "前の時間帯",
+    nextHour: "次の時間帯",
     unitsPerItem: "頒布数の内訳",
     tapForHistory: "タップで過去の実績",
     sortBy: "{{column}}で並べ替え",
