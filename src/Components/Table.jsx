@@ -12,7 +12,7 @@ import TableRow from "./TableRow";
  */
 const Table = ({ section, width, sorting, onSort, onPressRow }) => {
     const { cardContentWidth, fontScale } = useLayout();
-    const { columns, rows, totalRow } = section;
+    const { columns, rows, totalRow, boldColumnIndex } = section;
     const rowLimit = useRowLimit(rows);
     const tableLayout = layOutTable(
         { ...section, rows: rowLimit.visibleRows },
@@ -35,6 +35,7 @@ const Table = ({ section, width, sorting, onSort, onPressRow }) => {
                     row={row}
                     columns={columns}
                     tableLayout={tableLayout}
+                    boldColumnIndex={boldColumnIndex}
                     hasDivider={index > 0 || columns !== undefined}
                     onPress={onPressRow && (() => onPressRow(index))}
                 />

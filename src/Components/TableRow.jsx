@@ -6,11 +6,19 @@ import Note from "./Note";
 import TouchTarget from "./TouchTarget";
 import Typography from "./Typography";
 
-const TableRow = ({ row, columns, tableLayout, isTotal = false, hasDivider = true, onPress }) => {
+const TableRow = ({
+    row,
+    columns,
+    tableLayout,
+    boldColumnIndex,
+    isTotal = false,
+    hasDivider = true,
+    onPress,
+}) => {
     const styles = useStyles();
     const { cellStyles, isStacked, isWrapped } = tableLayout;
     const [name, ...figures] = row.cells;
-    const weight = isTotal ? "semiBold" : "regular";
+    const getWeight = index => (isTotal || index + 1 === boldColumnIndex ? "semiBold" : "regular");
     const figureLabels = figures.map((figure, index) =>
         figure && columns ? `${columns[index + 1]} ${figure}` : figure,
     );
@@ -20,7 +28,7 @@ const TableRow = ({ row, columns, tableLayout, isTotal = false, hasDivider = tru
         <Typography
             key={index}
             variant="table"
-            weight={weight}
+            weight={getWeight(index)}
             align="right"
             style={cellStyles[index]}
         >
@@ -32,7 +40,7 @@ const TableRow = ({ row, columns, tableLayout, isTotal = false, hasDivider = tru
         figure !== "" && (
             <View key={index} style={cellStyles[index]}>
                 <Note variant="micro">{columns[index + 1]}</Note>
-                <Typography variant="table" weight={weight}>
+                <Typography variant="table" weight={getWeight(index)}>
                     {figure}
                 </Typography>
             </View>

@@ -39,17 +39,21 @@ ${renderEach(bars, renderBar)}
 </svg>`;
 };
 
-const renderCells = ({ cells: [name, ...figures], note }) =>
+const renderCells = ({ cells: [name, ...figures], note }, boldColumnIndex) =>
     `<td>${escapeHtml(name)}${renderNote(note)}</td>` +
-    renderEach(figures, figure => `<td>${escapeHtml(figure)}</td>`);
+    renderEach(
+        figures,
+        (figure, index) =>
+            `<td${index + 1 === boldColumnIndex ? ' class="bold"' : ""}>${escapeHtml(figure)}</td>`,
+    );
 
 const renderTableHead = columns =>
     `<thead><tr>${renderEach(columns, column => `<th>${escapeHtml(column)}</th>`)}</tr></thead>`;
 
-const renderTable = ({ columns, rows, totalRow }) => `<table>
+const renderTable = ({ columns, rows, totalRow, boldColumnIndex }) => `<table>
 ${columns ? renderTableHead(columns) : ""}
 <tbody>
-${renderEach(rows, row => `<tr>${renderCells(row)}</tr>\n`)}
+${renderEach(rows, row => `<tr>${renderCells(row, boldColumnIndex)}</tr>\n`)}
 ${totalRow ? `<tr class="total">${renderCells(totalRow)}</tr>` : ""}
 </tbody>
 </table>`;

@@ -62,6 +62,7 @@ th:first-child, td:first-child {
     white-space: pre-wrap;
     word-break: break-word;
 }
+.bold { font-weight: bold; }
 .total { page-break-before: avoid; }
 .total td { border-top: 1.5pt solid ${onSurface}; border-bottom: none; font-weight: bold; }
 `;

@@ -7,6 +7,7 @@ export const ITEM_COLUMN_KEYS = ["item", "unitCount", "revenue", "revenueShare",
 export const buildItemSection = ({ items, unitCount, grossTotal }, { t, formatAmount }) => ({
     title: t("reports.byItem"),
     columns: translateColumns(t, ITEM_COLUMN_KEYS),
+    boldColumnIndex: ITEM_COLUMN_KEYS.indexOf("revenue"),
     rows: items.map(item => ({
         cells: [
             item.product.name,
