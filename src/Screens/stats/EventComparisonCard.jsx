@@ -2,6 +2,7 @@ import { useState } from "react";
 import Card from "../../Components/Card";
 import Chip from "../../Components/Chip";
 import ChipScroller from "../../Components/ChipScroller";
+import Deferred from "../../Components/Deferred";
 import Table from "../../Components/Table";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { buildEventSection, listEventMeasures } from "../../Reports/salesSections";
@@ -32,7 +33,9 @@ const EventComparisonCard = ({ report }) => {
                 ))}
             </ChipScroller>
             <HorizontalBarChart bars={bars} />
-            <Table section={section} />
+            <Deferred>
+                <Table section={section} />
+            </Deferred>
         </Card>
     );
 };
