@@ -22,3 +22,12 @@ test("a sale of a closed event", async ({ app, eventNames }) => {
     await app.pressButton("sales.void");
     await app.captureScreen("sale-void-dialog-closed-event");
 });
+
+test("correcting a payment method in a closed event", async ({ app, eventNames }) => {
+    await app.openPreview("/?sample");
+    await app.selectEvent(eventNames.springZineDay);
+    await app.pressButton("sales.listTitle");
+    await app.openLatestSale();
+    await app.chooseOption("sales.paymentMethods.cashless");
+    await app.captureScreen("sale-payment-method-dialog");
+});
