@@ -9,7 +9,9 @@ test("the page has the title, the event, the totals and the item table", async (
 
     expect(html).toContain("<h1>Sales report</h1><p>Summer Fair · Aug 15, 2027</p>");
     expect(html).toContain("<small>Gross total</small><strong>¥1,000</strong>");
-    expect(html).toContain("<td>Vol.3</td><td>2</td><td>¥1,000</td><td>100%</td><td>20%</td>");
+    expect(html).toContain(
+        '<td>Vol.3</td><td>2</td><td class="bold">¥1,000</td><td>100%</td><td>20%</td>',
+    );
 });
 
 test("the hourly chart is inline SVG with a labelled bar", async () => {
