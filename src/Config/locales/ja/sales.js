@@ -16,7 +16,7 @@ export default {
         cash: "現金",
         cashless: "キャッシュレス",
     },
-    changeMethodTitle: "{{method}}に変更しますか？",
+    changeMethodTitle: "{{method}}にしますか？",
     changeMethodClosedEvent: "このイベントは終了しています。変更すると現金確認の金額が変わります。",
     changeMethodConfirm: "変更する",
     void: "会計を取り消す",
