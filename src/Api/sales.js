@@ -7,14 +7,17 @@ import { getRecord, hasRecords, listRecords, updateRecord } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 
 const SALES = RECORD_TYPES.sales;
+/** SQLite reads a negative LIMIT as none. */
+const NO_LIMIT = -1;
 
 /** A voided sale counts. A null `eventId` means all events. */
 export const hasSales = (executor, eventId) => hasRecords(executor, SALES, { eventId });
 
 /**
- * Returns the event's last `limit` sales, the latest first, with `lines` of `{ name, quantity }`.
+ * Returns the event's sales, the latest first and at most `limit`, with `lines` of
+ * `{ name, quantity }`.
  */
-export const listRecentSales = async (database, { eventId, limit }) => {
+export const listSales = async (database, { eventId, limit = NO_LIMIT }) => {
     const rows = await database.executeSql(
         `SELECT sales.id AS id, at, utc_offset_minutes AS utcOffsetMinutes, total, status,
             payment_method AS paymentMethod, name_snapshot AS name, quantity

@@ -12,7 +12,7 @@ import Note from "./Note";
 import TouchTarget from "./TouchTarget";
 import Typography from "./Typography";
 
-/** A sale from listRecentSales. Its date is shown when it differs from `eventDate`. */
+/** A sale from listSales. Its date is shown when it differs from `eventDate`. */
 const SaleRow = ({ sale, eventDate }) => {
     const { t, formatAmount, formatIsoDate } = useLocalizer();
     const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { getEventUsage, listEventSummaries } from "../Api/events";
 import { getProductUsage, listProducts } from "../Api/products";
 import { getProductHistory, getReport } from "../Api/reports";
 import { getExportRowPreview } from "../Api/saleLines";
-import { getSale, hasSales, listRecentSales } from "../Api/sales";
+import { getSale, hasSales, listSales } from "../Api/sales";
 import { getSetupProgress } from "../Api/setupProgress";
 import { listCarryOverSources, listStockLevels, listStockMovements } from "../Api/stock";
 import { COVERS_KEY, RECORDS_KEY } from "./queryClient";
@@ -53,7 +53,7 @@ export const useConsignorNames = createQueryHook("consignorNames", listConsignor
 
 export const useSale = createQueryHook("sale", getSale);
 export const useHasSales = createQueryHook("hasSales", hasSales);
-export const useRecentSales = createQueryHook("recentSales", listRecentSales);
+export const useSales = createQueryHook("sales", listSales);
 
 export const useReport = createQueryHook("report", getReport);
 export const useExportRowPreview = createQueryHook("exportRowPreview", getExportRowPreview);

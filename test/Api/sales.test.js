@@ -1,12 +1,6 @@
 import { closeEvent } from "../../src/Api/events";
 import { updateProduct } from "../../src/Api/products";
-import {
-    getSale,
-    hasSales,
-    listRecentSales,
-    setPaymentMethod,
-    voidSale,
-} from "../../src/Api/sales";
+import { getSale, hasSales, listSales, setPaymentMethod, voidSale } from "../../src/Api/sales";
 import { setCurrentTime, setDeviceUtcOffset } from "../helpers/clock";
 import {
     createCashPayment,
@@ -84,11 +78,11 @@ describe("voidSale", () => {
     });
 });
 
-describe("listRecentSales", () => {
+describe("listSales", () => {
     test("keeps a voided sale listed", async () => {
         await voidSale(database, { saleId });
 
-        expect(await listRecentSales(database, { eventId: event.id, limit: 5 })).toEqual([
+        expect(await listSales(database, { eventId: event.id, limit: 5 })).toEqual([
             {
                 id: saleId,
                 at: 1818288000000,
@@ -105,7 +99,7 @@ describe("listRecentSales", () => {
         setCurrentTime("2027-08-14T00:00:00Z");
         await createCompletedSale(database, { event, product });
 
-        expect(await listRecentSales(database, { eventId: event.id, limit: 5 })).toMatchObject([
+        expect(await listSales(database, { eventId: event.id, limit: 5 })).toMatchObject([
             { total: 500 },
             { total: 1500 },
         ]);
@@ -115,7 +109,7 @@ describe("listRecentSales", () => {
         const postcard = await createSingleProduct(database, { name: "Postcard" });
         await createCompletedSale(database, { event, lines: [{ product: postcard }, { product }] });
 
-        expect(await listRecentSales(database, { eventId: event.id, limit: 1 })).toMatchObject([
+        expect(await listSales(database, { eventId: event.id, limit: 1 })).toMatchObject([
             { lines: [{ name: "Postcard" }, { name: "Vol.3" }] },
         ]);
     });
@@ -123,7 +117,7 @@ describe("listRecentSales", () => {
     test("omits the sales of other events", async () => {
         const otherEvent = await createPlannedEvent(database);
 
-        expect(await listRecentSales(database, { eventId: otherEvent.id, limit: 5 })).toEqual([]);
+        expect(await listSales(database, { eventId: otherEvent.id, limit: 5 })).toEqual([]);
     });
 });
 

@@ -1,7 +1,7 @@
 import { prefetchCart, updateCart } from "../../src/Api/cart";
 import { completeSale } from "../../src/Api/checkout";
 import { getReport } from "../../src/Api/reports";
-import { listRecentSales } from "../../src/Api/sales";
+import { listSales } from "../../src/Api/sales";
 import { prepareLaunch } from "../../src/Api/sharedState";
 import { listStockLevels } from "../../src/Api/stock";
 import { openDatabase } from "../../src/Database/db";
@@ -92,7 +92,7 @@ test("a launch with nothing to repair changes no row, so it works on a full disk
 
 test.each([
     ["listStockLevels", () => listStockLevels(database, event.id)],
-    ["listRecentSales", () => listRecentSales(database, { eventId: event.id, limit: 5 })],
+    ["listSales", () => listSales(database, { eventId: event.id, limit: 5 })],
     ["getReport", () => getReport(database, event.id)],
 ])("%s of one event scans no table that grows with other events", async (_name, runQuery) => {
     await runQuery();

@@ -8,7 +8,7 @@ import { getCoverDataUri } from "../../src/Api/covers";
 import { getEventUsage, listEventSummaries } from "../../src/Api/events";
 import { getProductUsage, listProducts } from "../../src/Api/products";
 import { getProductHistory, getReport } from "../../src/Api/reports";
-import { getSale, listRecentSales } from "../../src/Api/sales";
+import { getSale, listSales } from "../../src/Api/sales";
 import { getSharedState } from "../../src/Api/sharedState";
 import { listCarryOverSources, listStockLevels, listStockMovements } from "../../src/Api/stock";
 import { BACKUP_ARRAY_NAMES } from "../../src/Domain/backupFormat";
@@ -76,7 +76,7 @@ const assertScreenQueriesResolve = async database => {
             getEventUsage(database, id),
             listStockLevels(database, id),
             listCarryOverSources(database, id),
-            listRecentSales(database, { eventId: id, limit: 10 }),
+            listSales(database, { eventId: id, limit: 10 }),
         ]),
         ...products.flatMap(({ id }) => [
             getProductUsage(database, id),

@@ -8,7 +8,7 @@ import QueryView from "../../Components/QueryView";
 import SaleRow from "../../Components/SaleRow";
 import Typography from "../../Components/Typography";
 import { SIZES, SPACING } from "../../Config/theme";
-import { useRecentSales } from "../../Hooks/queries";
+import { useSales } from "../../Hooks/queries";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { CELL_PADDING } from "./gridLayout";
 
@@ -17,7 +17,7 @@ const RECENT_SALE_COUNT = 5;
 const RecentSales = ({ event }) => {
     const { t } = useLocalizer();
     const navigation = useNavigation();
-    const salesQuery = useRecentSales({ eventId: event.id, limit: RECENT_SALE_COUNT });
+    const salesQuery = useSales({ eventId: event.id, limit: RECENT_SALE_COUNT });
     return (
         <View style={styles.section}>
             <View style={[layout.row, styles.titleRow]}>

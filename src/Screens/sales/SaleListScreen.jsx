@@ -6,19 +6,16 @@ import SaleRow from "../../Components/SaleRow";
 import Screen from "../../Components/Screen";
 import SectionTitle from "../../Components/SectionTitle";
 import TitleHeader from "../../Components/TitleHeader";
-import { useRecentSales } from "../../Hooks/queries";
+import { useSales } from "../../Hooks/queries";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { formatEventCaption } from "../../Reports/salesDocument";
 import { useSelectedEvent } from "../../Stores/eventStore";
-
-/** SQLite reads a negative LIMIT as none. */
-const NO_LIMIT = -1;
 
 const SaleListScreen = ({ navigation }) => {
     const localizer = useLocalizer();
     const { t } = localizer;
     const event = useSelectedEvent();
-    const salesQuery = useRecentSales({ eventId: event.id, limit: NO_LIMIT });
+    const salesQuery = useSales({ eventId: event.id });
     return (
         <Screen header={<TitleHeader title={t("sales.listTitle")} />}>
             <QueryView query={salesQuery}>
