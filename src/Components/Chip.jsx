@@ -19,15 +19,17 @@ const Chip = ({ label, icon, role = "radio", isSelected, isSmall = false, ...tou
             style={styles.target}
         >
             <View style={[styles.chip, isSmall && styles.small, isSelected && styles.selected]}>
-                {icon && <Icon name={icon} size={isSmall ? 13 : 16} color={color} />}
-                <Typography
-                    variant={isSmall ? "micro" : "label"}
-                    color={color}
-                    numberOfLines={1}
-                    style={layout.shrink}
-                >
-                    {label}
-                </Typography>
+                {icon && <Icon name={icon} size={isSmall && label ? 13 : 16} color={color} />}
+                {label && (
+                    <Typography
+                        variant={isSmall ? "micro" : "label"}
+                        color={color}
+                        numberOfLines={1}
+                        style={layout.shrink}
+                    >
+                        {label}
+                    </Typography>
+                )}
             </View>
         </TouchTarget>
     );

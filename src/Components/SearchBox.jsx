@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useLayout } from "../Hooks/useLayout";
 import { useLocalizer } from "../Hooks/useLocalizer";
 import { createThemedStyles } from "../Hooks/useTheme";
 import Icon from "./Icon";
@@ -8,6 +9,7 @@ import TextBox from "./TextBox";
 const SearchBox = ({ value, onChange, autoFocus, style }) => {
     const styles = useStyles();
     const { t } = useLocalizer();
+    const { isNarrow } = useLayout();
     const [clearCount, setClearCount] = useState(0);
 
     const clearText = () => {
@@ -20,7 +22,7 @@ const SearchBox = ({ value, onChange, autoFocus, style }) => {
             key={clearCount}
             role="searchbox"
             label={t("common.searchProducts")}
-            placeholder={t("common.searchProducts")}
+            placeholder={t(isNarrow ? "common.search" : "common.searchProducts")}
             enterKeyHint="search"
             autoCapitalize="none"
             autoFocus={autoFocus}

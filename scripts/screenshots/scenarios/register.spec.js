@@ -64,7 +64,7 @@ test("quantity and search", async ({ app, productNames }) => {
     await app.pressControl("button", "×5");
     await app.captureScreen("register-quantity-sheet");
     await app.pressButton("common.done");
-    await app.pressButton("register.search");
+    await app.pressButton("common.search");
     await app.searchProducts(productNames.nightTrain3.slice(0, 4));
     await app.captureScreen("register-search");
     await app.searchProducts("xyz");

@@ -1,4 +1,5 @@
 import { formatCount, NO_VALUE } from "../../Domain/formatting";
+import { useLayout } from "../../Hooks/useLayout";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { createRow } from "../../Reports/sections";
 import Dialog from "../Dialog";
@@ -7,7 +8,7 @@ import ProgressBar from "../ProgressBar";
 import Table from "../Table";
 
 const COUNTED_TYPE_NAMES = ["events", "products", "sales"];
-/** The inner width of a dialog on the narrowest screen. */
+/** The inner width of a dialog on the narrowest screen. Scaled, it keeps each row on one line. */
 const TABLE_WIDTH = 246;
 
 /** `progress` is null until the restore runs. `currentCounts` is undefined when it is unknown. */
@@ -20,6 +21,7 @@ const ConfirmRestoreDialog = ({
     onClose,
 }) => {
     const { t, formatDateTime } = useLocalizer();
+    const { fontScale } = useLayout();
     const section = {
         columns: ["", t("backup.inBackup"), t("backup.current")],
         rows: COUNTED_TYPE_NAMES.map(name =>
@@ -40,13 +42,13 @@ const ConfirmRestoreDialog = ({
             onConfirm={onConfirm}
             onClose={onClose}
         >
+            {progress !== null && <ProgressBar label={t("backup.restoring")} ratio={progress} />}
             <Notice
                 tone="tonal"
                 icon="calendar-clock"
                 message={t("backup.savedAt", { time: formatDateTime({ at: exportedAt }) })}
             />
-            <Table section={section} width={TABLE_WIDTH} />
-            {progress !== null && <ProgressBar label={t("backup.restoring")} ratio={progress} />}
+            <Table section={section} width={TABLE_WIDTH * fontScale} />
         </Dialog>
     );
 };

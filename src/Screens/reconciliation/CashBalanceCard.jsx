@@ -57,7 +57,9 @@ const CashBalanceCard = ({
                         aria-label={`${label} ${value}`}
                         style={layout.fill}
                     >
-                        <Note align={align}>{label}</Note>
+                        <Note align={align} maxDisplayWidth={isNarrow ? 13 : undefined}>
+                            {label}
+                        </Note>
                         <Typography
                             variant="title"
                             weight="bold"

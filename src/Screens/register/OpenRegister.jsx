@@ -33,7 +33,7 @@ const OpenRegister = ({ event }) => {
                 tone="header"
                 iconSize={24}
                 icon={isSearching ? "magnify-close" : "magnify"}
-                label={t(isSearching ? "register.closeSearch" : "register.search")}
+                label={t(isSearching ? "register.closeSearch" : "common.search")}
                 onPress={() => setSearchText(isSearching ? null : "")}
             />
             <SaleListButton />

@@ -21,25 +21,19 @@ const describeResult = ({ soldCount, stockedCount, sellOutSale }, t) => {
         : t("stock.pastResult", counts);
 };
 
-/** The product's last results in other events. A constant height keeps the keypad fixed. */
+/** The product's last results in other events. */
 const PastResults = ({ eventId, productId }) => {
     const styles = useStyles();
     const { t } = useLocalizer();
-    const { fontScale } = useLayout();
+    const { fontScale, isShort } = useLayout();
     const { data: history } = useProductHistory(productId);
     const results = history
         ?.filter(({ event }) => event.id !== eventId && event.status !== "planned")
         .slice(0, RESULT_COUNT);
+    // A constant height keeps the sheet from growing on load. A short screen has no room for it.
+    const minHeight = RESULT_COUNT * TEXT_VARIANTS.caption.lineHeight * fontScale + 2 * SPACING.xs;
     return (
-        <View
-            style={[
-                styles.results,
-                {
-                    minHeight:
-                        RESULT_COUNT * TEXT_VARIANTS.caption.lineHeight * fontScale + SPACING.sm,
-                },
-            ]}
-        >
+        <View style={[styles.results, !isShort && { minHeight }]}>
             {results?.length === 0 && <Note align="center">{t("stock.noPastResults")}</Note>}
             {results?.map(result => (
                 <View
@@ -66,6 +60,7 @@ const useStyles = createThemedStyles(colors => ({
     results: {
         justifyContent: "center",
         paddingHorizontal: SPACING.md,
+        paddingVertical: SPACING.xs,
         borderRadius: RADII.control,
         backgroundColor: colors.primaryContainer,
     },

@@ -25,6 +25,7 @@ export default {
     decreaseItem: "Decrease {{name}}",
     removeItem: "Remove {{name}}",
     showMore: "Show more ({{count}})",
+    search: "Search",
     searchProducts: "Search products",
     clearSearch: "Clear search",
     noMatches: "No matching products",

@@ -24,6 +24,7 @@ export default {
     decreaseItem: "{{name}}を減らす",
     removeItem: "{{name}}を削除",
     showMore: "さらに表示（残り{{count}}件）",
+    search: "検索",
     searchProducts: "頒布物を検索",
     clearSearch: "検索をクリア",
     noMatches: "見つかりませんでした",

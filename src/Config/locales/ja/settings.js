@@ -18,7 +18,7 @@ export default {
     newProductDefault: "新しく登録する頒布物の初期値",
     language: "言語",
     data: "データ",
-    about: "このアプリについて",
+    about: "アプリ情報",
     aboutDescription: "クレジット・プライバシー",
     version: "バージョン {{version}}",
     privacy: "プライバシー",

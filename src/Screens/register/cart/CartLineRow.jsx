@@ -15,12 +15,14 @@ import { useCartActions } from "../useCartActions";
 
 const CartLineRow = ({ line, onEditPrice }) => {
     const { t, formatAmount } = useLocalizer();
-    const { isNarrow, isLandscapePhone } = useLayout();
+    const { isNarrow, isShort, isLandscapePhone, fontScale } = useLayout();
     const { stepQuantity, toggleFree } = useCartActions();
     const { product, isFree, quantity, priceOverride } = line;
     const { name } = product;
     const amount = formatAmount(calculateLineTotal(line));
     const isRepriced = !isFree && priceOverride !== null;
+    // With enlarged text the label would wrap the chip, and one line would fill the sheet.
+    const hasChipLabel = !(isNarrow && isShort && fontScale > 1);
     return (
         <View style={layout.row}>
             {!isNarrow && !isLandscapePhone && <ProductThumbnail product={product} />}
@@ -45,7 +47,7 @@ const CartLineRow = ({ line, onEditPrice }) => {
                         isSmall
                         role="checkbox"
                         icon="gift-outline"
-                        label={t("register.freeCopy")}
+                        label={hasChipLabel ? t("register.freeCopy") : undefined}
                         aria-label={`${t("register.freeCopy")}: ${name}`}
                         isSelected={isFree}
                         onPress={() => toggleFree(line)}

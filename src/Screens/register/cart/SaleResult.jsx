@@ -16,6 +16,7 @@ const SaleResult = ({ sale, style }) => {
     const styles = useStyles();
     const { t, formatAmount } = useLocalizer();
     const { isNarrow, isLandscapePhone } = useLayout();
+    const isCompact = isNarrow || isLandscapePhone;
     const [isFixing, setIsFixing] = useState(false);
     const summary = t(`register.saleSummary.${sale.paymentMethod}`, {
         total: formatAmount(sale.total),
@@ -25,12 +26,10 @@ const SaleResult = ({ sale, style }) => {
     useAnnouncement(`${summary}, ${changeDue}`);
     return (
         <View style={[layout.row, styles.result, style]}>
-            {!isNarrow && !isLandscapePhone && (
-                <Icon name="check-circle" size={36} color="success" />
-            )}
+            {!isCompact && <Icon name="check-circle" size={36} color="success" />}
             <View style={styles.text}>
                 <Note>{summary}</Note>
-                <Typography variant="amount" color="success" maxDisplayWidth={12}>
+                <Typography variant="amount" color="success" maxDisplayWidth={isCompact ? 10 : 12}>
                     {changeDue}
                 </Typography>
             </View>
