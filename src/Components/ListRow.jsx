@@ -20,6 +20,8 @@ const ListRow = ({
     description,
     details,
     numberOfLines,
+    isTitleMuted = false,
+    isValueMuted = false,
     value,
     onPress,
     trailing,
@@ -29,13 +31,24 @@ const ListRow = ({
         <>
             {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
             <View style={layout.fill}>
-                <Typography variant="label" numberOfLines={numberOfLines}>
+                <Typography
+                    variant="label"
+                    color={isTitleMuted ? "onSurfaceVariant" : "onSurface"}
+                    numberOfLines={numberOfLines}
+                >
                     {title}
                 </Typography>
                 {description && <Note numberOfLines={numberOfLines}>{description}</Note>}
                 {details}
             </View>
-            {value && <Typography weight="semiBold">{value}</Typography>}
+            {value && (
+                <Typography
+                    weight={isValueMuted ? "regular" : "semiBold"}
+                    color={isValueMuted ? "onSurfaceVariant" : "onSurface"}
+                >
+                    {value}
+                </Typography>
+            )}
             {trailing ?? (onPress && <Icon name="chevron-right" />)}
         </>
     );

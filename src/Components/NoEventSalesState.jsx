@@ -8,6 +8,7 @@ const NoEventSalesState = ({ onShowAllEvents }) => {
             isInline
             illustration="chart"
             title={t("stats.noEventSales")}
+            message={t("stats.emptyMessage")}
             actionLabel={t("stats.showAllEvents")}
             onAction={onShowAllEvents}
         />

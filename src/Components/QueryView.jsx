@@ -1,5 +1,6 @@
 import { useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { SPACING } from "../Config/theme";
 import { useLocalizer } from "../Hooks/useLocalizer";
 import EmptyState from "./EmptyState";
 import { layout } from "./layoutStyles";
@@ -33,11 +34,11 @@ const QueryView = ({ query, isInline = false, children }) => {
         lastContentRef.current = content;
     }
     return (
-        <View style={!isInline && layout.fill}>
+        <View style={isInline ? layout.grow : layout.fill}>
             <View
                 aria-hidden={query.isPending}
                 collapsable={false}
-                style={[isInline ? layout.stack : layout.fill, query.isPending && styles.hidden]}
+                style={[isInline ? styles.inline : layout.fill, query.isPending && styles.hidden]}
             >
                 {lastContentRef.current}
             </View>
@@ -49,5 +50,6 @@ const QueryView = ({ query, isInline = false, children }) => {
 export default QueryView;
 
 const styles = StyleSheet.create({
+    inline: { flexGrow: 1, gap: SPACING.md },
     hidden: { opacity: 0, pointerEvents: "none" },
 });

@@ -17,13 +17,15 @@ const CatalogueRow = ({ product, ...rowProps }) => {
             : (product.category ?? t("catalogue.noCategory"));
     const details = (
         <View style={styles.details}>
-            <View style={[styles.colorTag, { backgroundColor: product.color }]} />
             {product.archived ? (
                 <Badge label={t("catalogue.archived")} />
             ) : (
-                <Note numberOfLines={1} style={layout.shrink}>
-                    {caption}
-                </Note>
+                <>
+                    <View style={[styles.colorTag, { backgroundColor: product.color }]} />
+                    <Note numberOfLines={1} style={layout.shrink}>
+                        {caption}
+                    </Note>
+                </>
             )}
         </View>
     );
@@ -32,6 +34,8 @@ const CatalogueRow = ({ product, ...rowProps }) => {
             product={product}
             details={details}
             value={formatAmount(product.price)}
+            isTitleMuted={product.archived}
+            isValueMuted={product.archived}
             {...rowProps}
         />
     );

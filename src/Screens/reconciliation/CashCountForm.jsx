@@ -115,5 +115,5 @@ const CashCountForm = ({ eventId, cashBalance, onFinish }) => {
 export default CashCountForm;
 
 const styles = StyleSheet.create({
-    pinned: { paddingTop: SPACING.md, zIndex: 1 },
+    pinned: { paddingTop: SPACING.md, paddingBottom: SPACING.xs, zIndex: 1 },
 });

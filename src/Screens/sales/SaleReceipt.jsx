@@ -61,9 +61,13 @@ const SaleReceipt = ({ sale }) => {
                 ))}
             </ListCard>
             <ListCard>
-                <ListRow title={t("common.total")} value={formatAmount(sale.total)} />
-                <ListRow title={t("sales.received")} value={formatAmount(sale.received)} />
-                <ListRow title={t("sales.change")} value={formatAmount(sale.change)} />
+                <ListRow isTitleMuted title={t("common.total")} value={formatAmount(sale.total)} />
+                <ListRow
+                    isTitleMuted
+                    title={t("sales.received")}
+                    value={formatAmount(sale.received)}
+                />
+                <ListRow isTitleMuted title={t("sales.change")} value={formatAmount(sale.change)} />
             </ListCard>
             <PaymentMethodControl sale={sale} />
         </ScrollPage>

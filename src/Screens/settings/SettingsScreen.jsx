@@ -60,18 +60,21 @@ const SettingsScreen = ({ navigation }) => {
                     <ListRow
                         icon="currency-jpy"
                         title={t("settings.currency")}
+                        isValueMuted
                         value={currency}
                         onPress={() => setOpenSheet("currency")}
                     />
                     <ListRow
                         icon="alert-outline"
                         title={t("settings.lowThreshold")}
+                        isValueMuted
                         value={formatCount(defaultLowThreshold)}
                         onPress={() => setOpenSheet("lowThreshold")}
                     />
                     <ListRow
                         icon="translate"
                         title={t("settings.language")}
+                        isValueMuted
                         value={LANGUAGE_NAMES[language]}
                         onPress={() => setOpenSheet("language")}
                     />

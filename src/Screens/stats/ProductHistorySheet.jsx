@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Badge from "../../Components/Badge";
 import Divider from "../../Components/Divider";
 import { layout } from "../../Components/layoutStyles";
@@ -9,6 +9,7 @@ import ProgressBar from "../../Components/ProgressBar";
 import QueryErrorDialog from "../../Components/QueryErrorDialog";
 import Sheet from "../../Components/Sheet";
 import ShowMoreButton from "../../Components/ShowMoreButton";
+import { SPACING } from "../../Config/theme";
 import { formatLocalTime, getLocalIsoDate } from "../../Domain/dates";
 import { formatCount, formatPercent } from "../../Domain/formatting";
 import { useProductHistory } from "../../Hooks/queries";
@@ -30,7 +31,7 @@ const ProductHistorySheet = ({ product, onClose }) => {
             : formatDateTime(sale, "monthDay");
 
     const renderResult = ({ event, stockedCount, soldCount, sellThrough, sellOutSale }) => (
-        <View key={event.id}>
+        <View key={event.id} style={styles.result}>
             <ListRow
                 title={event.name}
                 description={formatIsoDate(event.date)}
@@ -71,3 +72,7 @@ const ProductHistorySheet = ({ product, onClose }) => {
 };
 
 export default ProductHistorySheet;
+
+const styles = StyleSheet.create({
+    result: { paddingBottom: SPACING.md },
+});

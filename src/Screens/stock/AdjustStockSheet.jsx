@@ -35,6 +35,7 @@ const AdjustStockSheet = ({ eventId, stockLevel, onClose }) => {
             <NumberField label={t("stock.quantity")} {...form.getField("quantity")} />
             <TextField
                 label={t("common.reason")}
+                placeholder={t("stock.otherReason")}
                 suggestions={REASON_KEYS.map(key => t(`stock.reasons.${key}`))}
                 {...form.getField("note")}
             />

@@ -26,6 +26,7 @@ const ConsignmentSheet = ({ eventId, stockLevel: { product, consignorName }, onC
             <TextField
                 label={t("stock.consignorName")}
                 hint={t("stock.consignmentHint")}
+                placeholder={t("stock.circleName")}
                 suggestions={consignorNames}
                 {...form.getField("consignorName")}
             />

@@ -19,7 +19,7 @@ const StockCard = ({ stockLevel, setContents, onOpenSheet }) => {
 
     if (product.kind === "set") {
         return (
-            <Card style={styles.card}>
+            <Card style={[styles.card, styles.setCard]}>
                 <StockSummary stockLevel={stockLevel} setContents={setContents} />
             </Card>
         );
@@ -52,6 +52,8 @@ export default memo(StockCard);
 
 const styles = StyleSheet.create({
     card: { gap: 10, marginBottom: 10, padding: SPACING.md },
+    // Aligns the remaining count with those that have a chevron after them.
+    setCard: { paddingRight: SPACING.md + 14 },
     actions: { flexDirection: "row", gap: SIZES.keyGap },
     action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

@@ -202,9 +202,9 @@ describe("past results", () => {
         ]);
 
         expect(await listResults()).toEqual([
-            "June Fair: 12 of 30",
+            "June Fair: 12 of 30 sold",
             "May Fair: 20 of 20, sold out 12:40",
-            "March Fair: 4 of 10",
+            "March Fair: 4 of 10 sold",
         ]);
     });
 

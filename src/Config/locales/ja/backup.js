@@ -14,7 +14,7 @@ export default {
     automatic: "自動バックアップ",
     noAutomatic: "自動バックアップなし",
     automaticHint:
-        "頒布終了時、レジ締めで入力した後、復元の前に保存されます。最新の{{max}}件がこの端末に残ります。",
+        "頒布終了時・レジ締めの入力後・復元前に、それぞれ自動で保存します。最新の{{max}}件がこの端末に残ります。",
     triggers: {
         eventClosed: "頒布終了時",
         reconciled: "レジ締めの後",

@@ -6,7 +6,7 @@ export default {
     cashlessOn: "キャッシュレス決済",
     cashlessDescription: "支払い方法の記録だけで、決済は行いません。",
     startAtExact: "「ちょうど」で会計を始める",
-    startAtExactDescription: "頒布物と会計完了の2タップで済みます。",
+    startAtExactDescription: "頒布物をタップして「会計完了」を押すだけです。",
     quickAmounts: "お預かりボタン",
     quickAmountsHint: "タップするたびに、その金額をお預かりに足します。",
     quickAmountKey: "ボタン{{number}}",

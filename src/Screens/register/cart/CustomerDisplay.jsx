@@ -13,17 +13,27 @@ import { createThemedStyles } from "../../../Hooks/useTheme";
 
 /** The width of one digit of the total, in points. */
 const TOTAL_DIGIT_WIDTH = 48;
+const LINE_TOTAL_DIGIT_WIDTH = 16;
+const MAX_LINE_TOTAL_DIGIT_COUNT = 7;
 
 /** The lines and the total, upside down for the buyer across the table. Any tap returns. */
 const CustomerDisplay = ({ checkout: { lines, total }, onClose }) => {
     const styles = useStyles();
     const { t, formatAmount } = useLocalizer();
-    const { cardContentWidth } = useLayout();
+    const { cardContentWidth, fontScale } = useLayout();
     const { top, bottom, left, right } = useSafeAreaInsets();
     const totalText = formatAmount(total);
     useBackButton(onClose);
 
-    const renderLine = line => (
+    // The longest line total sets the width and the scale of all, so that the columns align.
+    const lineTotals = lines.map(line => formatAmount(calculateLineTotal(line)));
+    const maxLength = Math.max(...lineTotals.map(lineTotal => lineTotal.length));
+    const fittingScale = MAX_LINE_TOTAL_DIGIT_COUNT / maxLength;
+    const lineTotalStyle = {
+        minWidth: maxLength * Math.min(fontScale, fittingScale) * LINE_TOTAL_DIGIT_WIDTH,
+    };
+
+    const renderLine = (line, index) => (
         <View key={`${line.productId} ${line.isFree}`} style={layout.wideRow}>
             <Typography
                 variant="title"
@@ -41,10 +51,10 @@ const CustomerDisplay = ({ checkout: { lines, total }, onClose }) => {
                 variant="amount"
                 color="onColor"
                 align="right"
-                maxDisplayWidth={7}
-                style={styles.lineTotal}
+                maxDisplayWidth={lineTotals[index].length * fittingScale}
+                style={lineTotalStyle}
             >
-                {formatAmount(calculateLineTotal(line))}
+                {lineTotals[index]}
             </Typography>
         </View>
     );
@@ -114,6 +124,5 @@ const useStyles = createThemedStyles(colors => ({
         borderBottomColor: colors.onColor,
     },
     lines: { flexGrow: 0 },
-    lineTotal: { minWidth: 84 },
     hint: { paddingBottom: SPACING.lg },
 }));
