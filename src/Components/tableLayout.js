@@ -14,6 +14,15 @@ const MAX_NAME_LINE_COUNT = 3;
 
 const getMaxDisplayWidth = texts => Math.max(0, ...texts.map(text => getDisplayWidth(text)));
 
+const measureNameColumn = ({ columns, rows, totalRow }, fontScale) => {
+    const texts = [
+        columns?.[0],
+        totalRow?.cells[0],
+        ...rows.flatMap(row => [row.cells[0], row.note]),
+    ];
+    return getMaxDisplayWidth(texts.filter(Boolean)) * CELL_CHARACTER_WIDTH * fontScale;
+};
+
 const measureFigureColumns = ({ columns, rows, totalRow }, fontScale) =>
     unzip([...rows, totalRow].filter(Boolean).map(row => row.cells.slice(1))).map(
         (cells, index) => {
@@ -34,12 +43,9 @@ const measureFigureColumns = ({ columns, rows, totalRow }, fontScale) =>
 export const layOutTable = (section, { width, fontScale }) => {
     const columnWidths = measureFigureColumns(section, fontScale);
     const nameWidth = width - sum(columnWidths);
-    const longestNameWidth =
-        getMaxDisplayWidth(section.rows.map(row => row.cells[0])) *
-        CELL_CHARACTER_WIDTH *
-        fontScale;
+    const longestNameWidth = measureNameColumn(section, fontScale);
     const minNameWidth = Math.max(
-        MIN_NAME_WIDTH * fontScale,
+        Math.min(MIN_NAME_WIDTH * fontScale, longestNameWidth),
         longestNameWidth / MAX_NAME_LINE_COUNT,
     );
     const isStacked = nameWidth < minNameWidth;

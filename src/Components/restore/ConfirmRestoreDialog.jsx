@@ -1,5 +1,4 @@
 import { formatCount, NO_VALUE } from "../../Domain/formatting";
-import { useLayout } from "../../Hooks/useLayout";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { createRow } from "../../Reports/sections";
 import Dialog from "../Dialog";
@@ -8,7 +7,7 @@ import ProgressBar from "../ProgressBar";
 import Table from "../Table";
 
 const COUNTED_TYPE_NAMES = ["events", "products", "sales"];
-/** The inner width of a dialog on the narrowest screen. Scaled, it keeps each row on one line. */
+/** The inner width of a dialog on the narrowest screen. */
 const TABLE_WIDTH = 246;
 
 /** `progress` is null until the restore runs. `currentCounts` is undefined when it is unknown. */
@@ -21,7 +20,6 @@ const ConfirmRestoreDialog = ({
     onClose,
 }) => {
     const { t, formatDateTime } = useLocalizer();
-    const { fontScale } = useLayout();
     const section = {
         columns: ["", t("backup.inBackup"), t("backup.current")],
         rows: COUNTED_TYPE_NAMES.map(name =>
@@ -48,7 +46,7 @@ const ConfirmRestoreDialog = ({
                 icon="calendar-clock"
                 message={t("backup.savedAt", { time: formatDateTime({ at: exportedAt }) })}
             />
-            <Table section={section} width={TABLE_WIDTH * fontScale} />
+            <Table section={section} width={TABLE_WIDTH} />
         </Dialog>
     );
 };

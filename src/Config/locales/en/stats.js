@@ -1,7 +1,7 @@
 export default {
     title: "Stats",
     emptyTitle: "Stats start with your first sale",
-    emptyMessage: "Totals, charts and exports appear here as you sell.",
+    emptyMessage: "Totals and charts appear here as you sell.",
     noEventSales: "No sales at this event yet",
     showAllEvents: "Show all events",
     peak: "Peak {{hour}} · {{amount}}",
