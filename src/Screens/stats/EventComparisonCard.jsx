@@ -2,7 +2,6 @@ import { useState } from "react";
 import Card from "../../Components/Card";
 import Chip from "../../Components/Chip";
 import ChipScroller from "../../Components/ChipScroller";
-import Deferred from "../../Components/Deferred";
 import Table from "../../Components/Table";
 import { useLocalizer } from "../../Hooks/useLocalizer";
 import { buildEventSection, listEventMeasures } from "../../Reports/salesSections";
@@ -33,9 +32,7 @@ const EventComparisonCard = ({ report }) => {
                 ))}
             </ChipScroller>
             <HorizontalBarChart bars={bars} />
-            <Deferred>
-                <Table section={section} />
-            </Deferred>
+            <Table section={section} />
         </Card>
     );
 };
