@@ -3,7 +3,7 @@ import noop from "lodash/noop";
 import { EMPTY_CART } from "../Domain/cart";
 import { getAppState, updateAppState } from "./appState";
 import { saveCart } from "./cart";
-import { countRecords, insertRecords, listRowIdRanges, listRecordsByClause } from "./records";
+import { countRecords, insertRecords, listRecordsByClause, listRowIdRanges } from "./records";
 import { RECORD_TYPES } from "./recordTypes";
 import { getSettings, saveSettings } from "./settings";
 

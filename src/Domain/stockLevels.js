@@ -53,7 +53,8 @@ export const indexStockLevels = stockLevels => indexBy(stockLevels, level => lev
 
 /**
  * Combines one event's totals into one stock level per product. `soldCount` includes the
- * `inSetCount` copies sold inside sets. `hasRemainingCount` is false until a movement or a sale exists.
+ * `inSetCount` copies sold inside sets. `hasRemainingCount` is false until a movement or a sale
+ * exists.
  */
 export const buildStockLevels = ({ products, movementTotals, saleTotals, consignments }) => {
     const getProductId = record => record.productId;

@@ -19,8 +19,8 @@ export const createQueryClient = () =>
     });
 
 /**
- * Refetches the visible screen's queries. Those of other screens are reset, so that they cost a
- * write nothing and never paint a figure from before it. A failed refetch does not reject.
+ * Refetches the visible screen's queries. Those of other screens are removed or reset, so that they
+ * send no statement and never paint a figure from before the write. It never rejects.
  */
 export const refreshRecords = queryClient => {
     queryClient.removeQueries({

@@ -53,7 +53,7 @@ export const useCompleteSale = () => {
     return parameters => completeSale(database, parameters).then(publishSale, reportError);
 };
 
-/** Reads the cart ahead at first and after each change of `stockLevels`, so that a tap only writes. */
+/** Reads the cart on mount and after each change of `stockLevels`, so that a tap only writes. */
 export const useCartPrefetch = stockLevels => {
     const { database } = useServices();
     useEffect(() => {

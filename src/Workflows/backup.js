@@ -4,7 +4,7 @@ import { MAX_AUTOMATIC_BACKUP_COUNT, MAX_BACKUP_BYTES } from "../Config/limits";
 import { serializeBackup } from "../Domain/backupFormat";
 import { getTodayIsoDate } from "../Domain/dates";
 import { DomainError } from "../Domain/DomainError";
-import { deliverFile, createExportFileDescriptor } from "./exportFiles";
+import { createExportFileDescriptor, deliverFile } from "./exportFiles";
 
 const AUTOMATIC_BACKUP_NAME = /^backup_(\d+)_(\d+)_(eventClosed|reconciled|beforeRestore)\.json$/;
 const TEMPORARY_FILE_NAME = "backup.tmp";

@@ -7,7 +7,7 @@ import { CSV_HEADER, formatCsvRows } from "../Reports/csv";
 import { renderHtml } from "../Reports/html";
 import { buildSalesDocument } from "../Reports/salesDocument";
 import { renderText } from "../Reports/text";
-import { deliverFile, createExportFileDescriptor } from "./exportFiles";
+import { createExportFileDescriptor, deliverFile } from "./exportFiles";
 
 const FILE_EXTENSIONS = { csv: "csv", text: "txt", pdf: "pdf" };
 
